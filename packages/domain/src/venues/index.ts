@@ -1,0 +1,1 @@
+export { buildMapLink, needsLinkConfirmation } from "./map-link";
