@@ -1,0 +1,98 @@
+import asyncio
+from contextlib import ExitStack
+
+import pytest
+from fastapi.testclient import TestClient
+
+from harness.database import create_temporary_database, execute_sql, run_alembic
+from squadsheet.main import create_app
+from squadsheet.settings import Settings
+from tests.factories import OWNER_HEADERS, build_poll_upload, build_vote
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database("squadsheet_test") as url:
+        run_alembic(url, "upgrade", "head")
+        yield url
+
+
+@pytest.fixture(scope="session")
+def build_settings(database_url):
+    """Build settings that do not depend on the environment."""
+    defaults = {
+        "database_url": database_url,
+        "public_url": "https://polls.example",
+        "cors_origins": [],
+        "redis_url": None,
+        "rate_limit_enabled": False,
+        "forwarded_allow_ips": None,
+    }
+    return lambda **overrides: Settings(**defaults | overrides)
+
+
+@pytest.fixture(scope="session")
+def client(build_settings):
+    """A client of the whole application, running in this process."""
+    with TestClient(create_app(build_settings())) as test_client:
+        yield test_client
+
+
+@pytest.fixture
+def create_client(build_settings):
+    """Like `client`, for a new application with the given settings."""
+    with ExitStack() as stack:
+        yield lambda **overrides: stack.enter_context(
+            TestClient(create_app(build_settings(**overrides)))
+        )
+
+
+@pytest.fixture
+def query_database(database_url):
+    return lambda query, *arguments: asyncio.run(execute_sql(database_url, query, *arguments))
+
+
+@pytest.fixture
+def create_poll(client):
+    """Create a poll that `OWNER_HEADERS` owns, and return its id. Overrides are camelCase."""
+
+    def create(**overrides):
+        response = client.post("/polls", json=build_poll_upload(**overrides))
+        return response.raise_for_status().json()["id"]
+
+    return create
+
+
+@pytest.fixture
+def poll_id(create_poll):
+    return create_poll()
+
+
+@pytest.fixture
+def cast_vote(client):
+    def cast(poll_id, player_key="mateo", answer="available"):
+        response = client.post(f"/polls/{poll_id}/votes", json=build_vote(player_key, answer))
+        return response.raise_for_status().json()
+
+    return cast
+
+
+@pytest.fixture
+def list_votes(client):
+    return lambda poll_id: (
+        client.get(f"/polls/{poll_id}/votes", headers=OWNER_HEADERS).raise_for_status().json()
+    )
+
+
+@pytest.fixture
+def close_poll(client):
+    return lambda poll_id: (
+        client.post(f"/polls/{poll_id}/close", headers=OWNER_HEADERS).raise_for_status().json()
+    )
+
+
+@pytest.fixture
+def expire_poll(query_database):
+    return lambda poll_id: query_database(
+        "UPDATE polls SET expires_at = now() - interval '1 second' WHERE id = $1", poll_id
+    )
