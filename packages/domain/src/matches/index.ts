@@ -1,0 +1,3 @@
+export * from "./match-defaults";
+export * from "./match-form";
+export * from "./schedule";

@@ -1,0 +1,3 @@
+export * from "./merge-votes";
+export * from "./poll-preconditions";
+export * from "./replies";

@@ -1,0 +1,3 @@
+export * from "./compute-rotation";
+export * from "./season";
+export * from "./suggest-squad";

@@ -1,0 +1,3 @@
+export * from "./player-form";
+export * from "./roster";
+export * from "./team-form";

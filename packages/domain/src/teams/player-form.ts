@@ -1,0 +1,27 @@
+import { z } from "zod";
+
+import type { Player } from "../schemas";
+import { createRequiredLineField, optionalLineField } from "../schemas/form-fields";
+import { findRosterConflict } from "./roster";
+
+const playerFieldsSchema = z.object({
+  displayName: createRequiredLineField("playerNameRequired"),
+  shirtNumber: z
+    .string()
+    .trim()
+    .regex(/^\d{0,2}$/, "shirtNumberInvalid")
+    .transform((digits) => (digits === "" ? undefined : Number(digits))),
+  position: optionalLineField,
+  active: z.boolean(),
+});
+
+export type PlayerFormInput = z.input<typeof playerFieldsSchema>;
+export type PlayerFormValues = z.output<typeof playerFieldsSchema>;
+
+/** `teammates` are the team's players other than the one being edited. */
+export function createPlayerFormSchema(teammates: readonly Player[]): typeof playerFieldsSchema {
+  return playerFieldsSchema.superRefine((values, context) => {
+    const conflict = values.active ? findRosterConflict(values, teammates) : undefined;
+    if (conflict) context.addIssue({ code: "custom", path: ["displayName"], message: conflict });
+  });
+}

@@ -1,0 +1,3 @@
+export * from "./format-date";
+export * from "./local-date";
+export * from "./zoned-timestamp";
