@@ -1,0 +1,3 @@
+export * from "./backup-error";
+export * from "./backup-file";
+export * from "./records";
