@@ -1,0 +1,3 @@
+export const pollQueryKeys = {
+  votes: (pollId: string) => ["polls", pollId, "votes"] as const,
+};
