@@ -1,0 +1,3 @@
+export { type AppState, type AppStore, createAppStore } from "./app-store";
+export { getMatchTeam } from "./selectors";
+export { StoreProvider, useAppActions, useAppStore, useAppStoreApi } from "./store-provider";
