@@ -1,0 +1,3 @@
+export * from "./poll-hooks";
+export { SyncProvider } from "./sync-provider";
+export type { PollConnection } from "./sync-status";

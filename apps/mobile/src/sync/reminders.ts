@@ -1,0 +1,58 @@
+import type { AppData } from "@squadsheet/domain";
+import { focusManager } from "@tanstack/react-query";
+
+import type { Reminder } from "../adapters/types";
+import { getInterfaceLanguage } from "../i18n/languages";
+import { buildReminder } from "../messages/reminder";
+import { getMatchTeam } from "../store/selectors";
+import type { SyncDependencies } from "./sync-dependencies";
+
+function listReminders(data: AppData): Reminder[] {
+  if (data.settings.reminderPreference !== "on") return [];
+  const language = getInterfaceLanguage(data.settings);
+  return Object.values(data.matches)
+    .filter((match) => match.status === "polling")
+    .map((match) => buildReminder(match, getMatchTeam(data, match), language))
+    .filter((reminder) => Date.parse(reminder.firesAt) > Date.now());
+}
+
+/** Keeps the scheduled reminders equal to those that the state implies, until it is stopped. */
+export function startReminders({ store, notifications }: SyncDependencies): () => void {
+  let scheduledJson: string | undefined;
+  let lastTask = Promise.resolve();
+
+  async function scheduleReminders(reminders: Reminder[]): Promise<void> {
+    try {
+      const isPermitted = (await notifications.getPermission()) === "granted";
+      await notifications.replaceReminders(isPermitted ? reminders : []);
+    } catch {
+      // The next state change or return to the foreground tries again.
+      scheduledJson = undefined;
+    }
+  }
+
+  function reconcileReminders(): void {
+    const state = store.getState();
+    if (state.hydration !== "ready") return;
+    const reminders = listReminders(state);
+    const json = JSON.stringify(reminders);
+    if (json === scheduledJson) return;
+    scheduledJson = json;
+    // Overlapping replacements could schedule a reminder twice.
+    lastTask = lastTask.then(() => scheduleReminders(reminders));
+  }
+
+  const unsubscribeFromStore = store.subscribe(reconcileReminders);
+  const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
+    if (!isFocused) return;
+    // The coach may have changed the permission in the system settings.
+    scheduledJson = undefined;
+    reconcileReminders();
+  });
+  reconcileReminders();
+
+  return () => {
+    unsubscribeFromStore();
+    unsubscribeFromFocus();
+  };
+}
