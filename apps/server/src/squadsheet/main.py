@@ -8,6 +8,7 @@ from fastapi import FastAPI
 
 from squadsheet.api import create_api
 from squadsheet.database import Database
+from squadsheet.family_page import register_family_page
 from squadsheet.polls.events import PollEvents, create_socket_server
 from squadsheet.polls.expiry import schedule_purge
 from squadsheet.polls.repository import PollRepository
@@ -43,6 +44,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.settings = settings
     app.state.database = database
     app.state.poll_service = service
+    register_family_page(app)
     app.mount("/socket.io", socketio.ASGIApp(socket_server))
     register_middleware(app, settings, rate_limiter)
     return app

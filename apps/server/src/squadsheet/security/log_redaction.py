@@ -37,6 +37,9 @@ def redact_record(record: logging.LogRecord) -> bool:
 def configure_logging() -> None:
     """Log warnings to standard error, and redact that output and Uvicorn's."""
     logging.basicConfig(format="%(levelname)s: %(name)s: %(message)s")
+    # At INFO level these log every packet, including the owner secret in `join`.
+    for logger_name in ("engineio", "socketio"):
+        logging.getLogger(logger_name).setLevel(logging.WARNING)
     for logger_name in (None, "uvicorn", "uvicorn.error", "uvicorn.access"):
         for handler in logging.getLogger(logger_name).handlers:
             handler.addFilter(redact_record)
