@@ -1,0 +1,21 @@
+import type { Coordinates } from "../schemas";
+import { parseCoordinateLink } from "./coordinate-link";
+import { parseCoordinateText } from "./coordinate-text";
+
+export const MAX_LOCATION_LENGTH = 2000;
+
+/** Returns the first link in `text`. Map apps share a link together with the venue's name. */
+export function extractLink(text: string): string | undefined {
+  const textWithScheme = text.trim().replace(/^(?:[a-z]+\.)+[a-z]{2,3}\//i, "https://$&");
+  const link = /\b(?:https?:\/\/|geo:)[^\s\p{C}<>]+/iu
+    .exec(textWithScheme)?.[0]
+    .replace(/[.,;]+$/, "");
+  return link !== undefined && URL.canParse(link) ? link : undefined;
+}
+
+/** Reads the position in a pasted map link or pair of coordinates. Returns null if there is none. */
+export function parseCoordinates(text: string): Coordinates | null {
+  if (text.length > MAX_LOCATION_LENGTH) return null;
+  const link = extractLink(text);
+  return link === undefined ? parseCoordinateText(text) : parseCoordinateLink(new URL(link));
+}
