@@ -101,6 +101,17 @@ test("saves a failed answer on retry", async ({ openPoll, family, page, context 
   expect(await coach.getAnswersByLabel()).toEqual({ "#7 Mateo R.": "unavailable" });
 });
 
+test("scrolls the retry button into view on a short screen", async ({ openPoll, family, page }) => {
+  await page.setViewportSize({ width: 320, height: 400 });
+  await openPoll();
+  await page.route(VOTES_ROUTE, (route) => route.abort());
+
+  await family.tapAnswer("Mateo R.", "available");
+
+  await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
+  await expect(family.getCard("Mateo R.")).toBeInViewport({ ratio: 1 });
+});
+
 for (const status of [429, 503]) {
   test(`keeps the saved answer when a change gets ${status}`, async ({
     openPoll,

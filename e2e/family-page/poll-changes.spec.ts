@@ -114,7 +114,7 @@ test.describe("on regaining focus", () => {
     await family.refocusPage();
 
     await expect(page.getByRole("time")).toContainText("16:00");
-    await expect(page.getByText("The match has moved since you answered.")).toBeVisible();
+    await expect(page.getByText("The match has been rescheduled.")).toBeVisible();
   });
 
   test("does not download the page again when the details are the same", async ({

@@ -44,7 +44,7 @@ def test_the_page_links_every_module_so_that_they_load_in_parallel(client, poll_
 
 def test_html_css_and_scripts_for_100_players_fit_in_14_kb(client, create_poll):
     players = [
-        {"key": hashlib.sha256(bytes(number)).hexdigest()[:16], "label": f"#{number} Mateo R."}
+        {"key": hashlib.sha256(bytes(number)).hexdigest()[:24], "label": f"#{number} Mateo R."}
         for number in range(100)
     ]
     page = client.get(f"/p/{create_poll(players=players)}").raise_for_status()

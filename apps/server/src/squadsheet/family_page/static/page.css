@@ -24,6 +24,7 @@
   --shirt: #2b4668;
   --primary: #0f66d0;
   --on-primary: #fff;
+  --primary-container: #e3effd;
   --primary-text: #0d5cbd;
   --success-container: #dcf3e1;
   --success-text: #17692b;
@@ -44,6 +45,7 @@
     --shirt: #4a6b96;
     --primary: #6cb0ff;
     --on-primary: #06203f;
+    --primary-container: #12294a;
     --primary-text: #8cc1ff;
     --success-container: #14301b;
     --success-text: #7fdc94;
@@ -84,6 +86,7 @@ h2 {
   font-size: 1.25rem;
   line-height: 1.25;
   letter-spacing: -0.02em;
+  text-wrap: balance;
 }
 h1 {
   font-size: 1.4375rem;
@@ -198,6 +201,9 @@ footer {
   font-size: 0.8125rem;
   font-weight: 700;
 }
+.shirt-number {
+  margin-top: 0.2em;
+}
 .shirt > * {
   grid-area: 1 / 1;
 }
@@ -223,6 +229,10 @@ footer {
 .warning {
   --tone-container: var(--warning-container);
   --tone-text: var(--warning-text);
+}
+.info {
+  --tone-container: var(--primary-container);
+  --tone-text: var(--primary-text);
 }
 .neutral,
 .button:disabled {
@@ -260,7 +270,7 @@ footer {
   color: var(--text);
 }
 .button:disabled,
-[aria-disabled="true"],
+[aria-disabled="true"]:not(:focus),
 .button:active,
 .link:active {
   opacity: 0.6;
@@ -297,7 +307,7 @@ footer {
 .card {
   margin-bottom: 12px;
   padding: 15px;
-  scroll-margin: 160px 0 16px;
+  scroll-margin: 16px;
 }
 .card header {
   display: flex;
@@ -314,7 +324,8 @@ footer {
   color: var(--text-muted);
   font-size: 0.8125rem;
 }
-.card-status > * {
+.card-status > *,
+.script-fallback a {
   width: 100%;
   margin-top: 12px;
 }
@@ -425,6 +436,12 @@ button.link {
 }
 
 @media (max-width: 340px) {
+  h1 {
+    font-size: 1.1875rem;
+  }
+  h2 {
+    font-size: 1.0625rem;
+  }
   main,
   .card {
     padding-inline: 12px;

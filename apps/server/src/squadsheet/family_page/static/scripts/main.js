@@ -4,7 +4,15 @@
  */
 import { fetchPage, fetchPoll, hasStatus, postVote } from "./api.js";
 import { forgetChild, isChildRemembered, loadVote, rememberChild } from "./storage.js";
-import { getElement, getPlayerName, readPoll, renderPage, renderStatus } from "./view.js";
+import {
+  getElement,
+  getPlayerName,
+  hasPoll,
+  readPoll,
+  renderPage,
+  renderStatus,
+  scrollToCard,
+} from "./view.js";
 
 /**
  * Pending and failed requests by player key.
@@ -13,11 +21,12 @@ import { getElement, getPlayerName, readPoll, renderPage, renderStatus } from ".
 const requests = new Map();
 /** @type {string | undefined} */
 let expandedKey;
+let isRefreshing = false;
 let poll = readPoll();
 
 /** @type {(focusSelector?: string) => void} */
 function updatePage(focusSelector) {
-  if (!document.querySelector(".poll")) return;
+  if (!hasPoll()) return;
   renderPage(poll.players.flatMap(getCard), poll.closed, expandedKey);
   if (focusSelector) getElement(focusSelector).focus();
 }
@@ -35,7 +44,7 @@ function getCard(player) {
 
 /** @type {(status: string, name: string) => void} */
 function showPageStatus(status, name) {
-  if (!document.querySelector(".poll")) return;
+  if (!hasPoll()) return;
   renderStatus(getElement(".page-status"), status, name);
   updatePage(".page-status");
 }
@@ -73,17 +82,19 @@ async function submitAnswer(player, answer) {
   expandedKey = undefined;
   requests.set(key, { status: "saving" });
   updatePage(`.card[data-key="${key}"] ${answer ? `[value="${answer}"]` : "button.link"}`);
-  getElement(`.card[data-key="${key}"]`).scrollIntoView({ block: "nearest" });
+  scrollToCard(key);
   try {
     const pageStatus = await (answer ? saveVote(player, answer) : withdrawVote(player));
     requests.delete(key);
     if (pageStatus) showPageStatus(pageStatus, name);
+    else updatePage();
   } catch (error) {
     requests.set(key, { status: answer ? "vote-failed" : "withdrawal-failed", answer });
     if (hasStatus(error, 409)) poll.closed = true;
     if (hasStatus(error, 404)) await refreshPoll();
+    updatePage(poll.closed ? ".closed-banner" : undefined);
+    scrollToCard(key);
   }
-  updatePage(poll.closed ? ".closed-banner" : undefined);
 }
 
 /** @type {(poll: Poll) => string} */
@@ -92,6 +103,8 @@ function serializeDetails({ teamName, matchLabel, startsAt, players }) {
 }
 
 async function refreshPoll() {
+  if (isRefreshing || document.hidden) return;
+  isRefreshing = true;
   try {
     const latest = await fetchPoll(poll.id);
     if (!latest || serializeDetails(latest) !== serializeDetails(poll))
@@ -100,6 +113,7 @@ async function refreshPoll() {
   } catch {
     // The page stays usable: the server validates the next vote.
   }
+  isRefreshing = false;
   updatePage();
 }
 
@@ -108,11 +122,11 @@ async function refreshPoll() {
  * @type {(page: Document) => void}
  */
 function replacePage(page) {
-  const cards = document.querySelector(".poll") ? poll.players.flatMap(getCard) : [];
+  const cards = hasPoll() ? poll.players.flatMap(getCard) : [];
   const names = new Map(cards.map(({ player }) => [player.key, getPlayerName(player.key)]));
   document.title = page.title;
   document.body = page.body;
-  if (!document.querySelector(".poll")) return;
+  if (!hasPoll()) return;
   poll = readPoll();
   for (const [key, name] of names) {
     if (!poll.players.some((player) => player.key === key)) showPageStatus("player-removed", name);
@@ -141,6 +155,6 @@ function handleClick({ target, detail }) {
 }
 
 document.addEventListener("click", handleClick);
-document.addEventListener("visibilitychange", () => document.hidden || refreshPoll());
+document.addEventListener("visibilitychange", refreshPoll);
 window.addEventListener("focus", refreshPoll);
 updatePage();

@@ -11,6 +11,11 @@ export function getElement(selector, root = document) {
   throw new Error(`No element matches ${selector}`);
 }
 
+/** @returns {boolean} False once the error page has replaced the poll. */
+export function hasPoll() {
+  return document.querySelector(".poll") !== null;
+}
+
 /** @type {() => Poll} */
 export function readPoll() {
   const { pollId = "", closed } = getElement("main").dataset;
@@ -64,6 +69,11 @@ export function renderStatus(container, status = "", name) {
   container.replaceChildren(status && cloneTemplate(status, name));
 }
 
+/** @type {(key: string) => void} */
+export function scrollToCard(key) {
+  document.querySelector(`.card[data-key="${key}"]`)?.scrollIntoView({ block: "end" });
+}
+
 /** @type {(row: HTMLElement, isExpanded: boolean) => void} */
 function renderRow(row, isExpanded) {
   row.classList.toggle("expanded", isExpanded);
@@ -91,7 +101,7 @@ function renderCard(element, { player, answer, status }) {
   for (const summary of getElement(".when-closed", element).querySelectorAll("p")) {
     summary.hidden = summary.dataset.summary !== (answer ?? "none");
   }
-  getElement("a", element).hidden = answer === "unavailable";
+  getElement("a", element).hidden = answer !== "available";
   renderStatus(getElement(".card-status", element), status, getPlayerName(player.key));
 }
 
