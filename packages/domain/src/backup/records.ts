@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import { z } from "zod";
 
 import {
   type AppData,
@@ -36,7 +36,8 @@ export const FORMAT_VERSION = MIGRATIONS.length + 1;
 
 const RECORD_SCHEMAS: { [Kind in RecordKind]: z.ZodType<RecordTypes[Kind]> } = {
   teams: teamSchema,
-  matches: matchSchema,
+  // Validating matches is most of start-up's work, and the compiled schema is much faster.
+  matches: z.compile(matchSchema),
   venues: venueSchema,
   settings: settingsSchema,
   pendingOperations: pendingOperationSchema,
