@@ -206,3 +206,14 @@ it("keeps the replies and their last update time over an offline restart", async
     replies: PLAYER_7_AVAILABLE,
   });
 });
+
+it("finds on reconnect that the poll was closed in the meantime", async () => {
+  const { server, getMatch } = await startWithFakeServer();
+  server.setOffline(true);
+  server.closePoll(POLL_ID);
+
+  server.setOffline(false);
+  await flushPromises();
+
+  expect(getMatch().poll.state).toBe("closed");
+});

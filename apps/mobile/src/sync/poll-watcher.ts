@@ -64,6 +64,17 @@ export function watchPoll(
     return (await observer.refetch()).isSuccess;
   }
 
+  function fetchFinalVotes(): void {
+    isClosedOnServer = true;
+    void refreshVotes();
+  }
+
+  async function detectMissedClose(): Promise<void> {
+    // The vote request that runs beside this one reports a failure.
+    const poll = await client.getPoll(pollId).catch(() => undefined);
+    if (poll?.closed && observer.hasListeners()) fetchFinalVotes();
+  }
+
   function reportConnection(): void {
     if (hasFetchFailed || !onlineManager.isOnline()) onConnection("offline");
     else onConnection(isJoined ? "live" : "connecting");
@@ -83,13 +94,13 @@ export function watchPoll(
     }),
     onlineManager.subscribe(reportConnection),
     client.subscribeToPoll(credentials, {
-      onJoined: () => setJoined(true),
+      onJoined() {
+        setJoined(true);
+        void detectMissedClose();
+      },
       onDisconnected: () => setJoined(false),
       onVote: (vote) => recordVotes(store, pollId, [vote]),
-      onClosed() {
-        isClosedOnServer = true;
-        void refreshVotes();
-      },
+      onClosed: fetchFinalVotes,
     }),
   ];
 

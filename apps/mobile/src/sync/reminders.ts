@@ -31,25 +31,25 @@ export function startReminders({ store, notifications }: SyncDependencies): () =
     }
   }
 
-  function reconcileReminders(): void {
+  function reconcileReminders({ isPermissionStale }: { isPermissionStale: boolean }): void {
     const state = store.getState();
     if (state.hydration !== "ready") return;
     const reminders = listReminders(state);
     const json = JSON.stringify(reminders);
-    if (json === scheduledJson) return;
+    if (json === scheduledJson && !isPermissionStale) return;
     scheduledJson = json;
     // Overlapping replacements could schedule a reminder twice.
     lastTask = lastTask.then(() => scheduleReminders(reminders));
   }
 
-  const unsubscribeFromStore = store.subscribe(reconcileReminders);
-  const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
-    if (!isFocused) return;
-    // The coach may have changed the permission in the system settings.
-    scheduledJson = undefined;
-    reconcileReminders();
-  });
-  reconcileReminders();
+  // The permission changes with the reminder switch, or in the system settings.
+  const unsubscribeFromStore = store.subscribe((state, previous) =>
+    reconcileReminders({ isPermissionStale: state.settings !== previous.settings }),
+  );
+  const unsubscribeFromFocus = focusManager.subscribe((isFocused) =>
+    reconcileReminders({ isPermissionStale: isFocused }),
+  );
+  reconcileReminders({ isPermissionStale: true });
 
   return () => {
     unsubscribeFromStore();
