@@ -1,19 +1,22 @@
 import asyncio
+import os
 from contextlib import ExitStack
 
+import httpx2
 import pytest
 from fastapi.testclient import TestClient
 
-from harness.database import create_temporary_database, execute_sql, run_alembic
+from harness.database import create_temporary_database, execute_sql
+from harness.server import run_server
 from squadsheet.main import create_app
 from squadsheet.settings import Settings
 from tests.factories import OWNER_HEADERS, build_poll_upload, build_vote
+from tests.socket_client import open_socket
 
 
 @pytest.fixture(scope="session")
 def database_url():
     with create_temporary_database("squadsheet_test") as url:
-        run_alembic(url, "upgrade", "head")
         yield url
 
 
@@ -52,7 +55,7 @@ def query_database(database_url):
     return lambda query, *arguments: asyncio.run(execute_sql(database_url, query, *arguments))
 
 
-@pytest.fixture
+@pytest.fixture(scope="session")
 def create_poll(client):
     """Create a poll that `OWNER_HEADERS` owns, and return its id. Overrides are camelCase."""
 
@@ -96,3 +99,32 @@ def expire_poll(query_database):
     return lambda poll_id: query_database(
         "UPDATE polls SET expires_at = now() - interval '1 second' WHERE id = $1", poll_id
     )
+
+
+@pytest.fixture(scope="session")
+def redis_url():
+    return os.environ.get("REDIS_URL") or pytest.skip("REDIS_URL is not set")
+
+
+@pytest.fixture(scope="session")
+def workers(database_url):
+    """Clients of two server processes that share the database and, if it is set, REDIS_URL."""
+    variables = {
+        "DATABASE_URL": database_url,
+        "REDIS_URL": os.environ.get("REDIS_URL", ""),
+        "RATE_LIMIT_ENABLED": "false",
+    }
+    with ExitStack() as stack:
+        servers = [stack.enter_context(run_server(variables)) for _ in range(2)]
+        yield [stack.enter_context(httpx2.Client(base_url=server.url)) for server in servers]
+
+
+@pytest.fixture
+def connect_socket():
+    with ExitStack() as stack:
+        yield lambda url, headers=None: stack.enter_context(open_socket(url, headers))
+
+
+@pytest.fixture
+def anyio_backend():
+    return "asyncio"

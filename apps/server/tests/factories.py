@@ -46,3 +46,7 @@ def build_vote(player_key="mateo", answer="available"):
 
 def build_withdrawal(vote):
     return {**build_vote(vote["playerKey"], "none"), "expectedUpdatedAt": vote["updatedAt"]}
+
+
+def build_join_request(poll_id, owner_secret=OWNER_SECRET):
+    return {"pollId": poll_id, "ownerSecret": owner_secret}

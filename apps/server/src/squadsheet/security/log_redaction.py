@@ -40,6 +40,6 @@ def configure_logging() -> None:
     # At INFO level these log every packet, including the owner secret in `join`.
     for logger_name in ("engineio", "socketio"):
         logging.getLogger(logger_name).setLevel(logging.WARNING)
-    for logger_name in (None, "uvicorn", "uvicorn.error", "uvicorn.access"):
+    for logger_name in ("root", "uvicorn", "uvicorn.error", "uvicorn.access"):
         for handler in logging.getLogger(logger_name).handlers:
             handler.addFilter(redact_record)
