@@ -1,0 +1,161 @@
+import Papa from "papaparse";
+
+import { assertRowCount, ImportError, MAX_IMPORT_ROW_COUNT } from "../import-error";
+import { type RowSource, type SkippedRow, skipRow } from "../skipped-row";
+import { hasContent, normalizeCell } from "./input-text";
+import { type Keywords, toComparisonKey } from "./keywords";
+
+const DELIMITERS = ["\t", ";", ",", "|"];
+const HEADER_SEARCH_ROW_COUNT = 30;
+const HEADER_SEARCH_LENGTH = 16_000;
+
+/** Bounds the work on empty rows, which do not count towards the row limit. */
+const MAX_LINE_COUNT = 100_000;
+
+/** The header keywords of each field. */
+export type ColumnKeywords<Field extends string> = ReadonlyMap<Field, Keywords>;
+
+export interface TableRow<Field extends string> extends RowSource {
+  cells: string[];
+  /** Returns an empty string when the table has no column for `field`. */
+  getCell(field: Field): string;
+}
+
+export interface Table<Field extends string> {
+  header: TableRow<Field>;
+  /** Every row but the header, in the order of the input. */
+  rows: (TableRow<Field> | SkippedRow)[];
+}
+
+interface CsvRow {
+  lineNumber: number;
+  cells: string[];
+  hasInvalidQuotes: boolean;
+}
+
+interface Layout<Field extends string> {
+  delimiter: string;
+  headerIndex: number;
+  columnIndexes: Map<Field, number>;
+}
+
+/** Returns at most `maxRowCount` rows that have content. */
+function readCsvRows(text: string, delimiter: string, maxRowCount: number): CsvRow[] {
+  const rows: CsvRow[] = [];
+  let lineNumber = 1;
+  // Papa Parse reads a quote after `, ` as text, which would shift the cells that follow.
+  Papa.parse<string[]>(text.replaceAll(`${delimiter} "`, `${delimiter}"`), {
+    delimiter,
+    newline: "\n",
+    step: ({ data, errors }, parser) => {
+      const rowText = data.join("");
+      if (hasContent(rowText)) {
+        rows.push({
+          lineNumber,
+          cells: data.map(normalizeCell),
+          hasInvalidQuotes: errors.length > 0,
+        });
+      }
+      lineNumber += rowText.split("\n").length;
+      if (lineNumber > MAX_LINE_COUNT) throw new ImportError({ code: "tooManyRows" });
+      if (rows.length === maxRowCount) parser.abort();
+    },
+  });
+  return rows;
+}
+
+/** Returns the index of the key with the lowest rank in `keywords`. */
+function findColumnIndex(keys: string[], keywords: Keywords): number | undefined {
+  const [bestColumn] = keys
+    .map((key, index) => ({ index, rank: keywords.get(key) ?? -1 }))
+    .filter(({ rank }) => rank >= 0)
+    .sort((left, right) => left.rank - right.rank);
+  return bestColumn?.index;
+}
+
+function findColumnIndexes<Field extends string>(
+  cells: string[],
+  columns: ColumnKeywords<Field>,
+): Map<Field, number> {
+  const keys = cells.map(toComparisonKey);
+  const keysWithoutHints = cells.map((cell) => toComparisonKey(cell.replace(/[([].*/, "")));
+  const columnIndexes = new Map<Field, number>();
+  for (const [field, keywords] of columns) {
+    const index = findColumnIndex(keys, keywords) ?? findColumnIndex(keysWithoutHints, keywords);
+    if (index !== undefined) columnIndexes.set(field, index);
+  }
+  return columnIndexes;
+}
+
+/** A single keyword may also be a title ("Players") or a value ("Kai Ng,Player,7"). */
+function isPlausibleLayout(
+  { headerIndex, columnIndexes }: Layout<string>,
+  [firstRow, ...otherRows]: CsvRow[],
+): boolean {
+  const [columnIndex, otherColumnIndex] = columnIndexes.values();
+  if (otherColumnIndex !== undefined) return true;
+  if (columnIndex === undefined || headerIndex > 0 || !firstRow) return false;
+  return (
+    firstRow.cells.filter(Boolean).length > 1 &&
+    !firstRow.cells.some((cell) => /^\d/.test(cell)) &&
+    !otherRows.some(({ cells }) => cells[columnIndex] === firstRow.cells[columnIndex])
+  );
+}
+
+// Papa Parse guesses a delimiter from equal cell counts, which title rows and ragged rows defeat.
+function findLayout<Field extends string>(
+  text: string,
+  columns: ColumnKeywords<Field>,
+): Layout<Field> | undefined {
+  const sample = text.slice(0, HEADER_SEARCH_LENGTH);
+  const layouts = DELIMITERS.filter((delimiter) => sample.includes(delimiter)).flatMap(
+    (delimiter) =>
+      readCsvRows(sample, delimiter, HEADER_SEARCH_ROW_COUNT).flatMap(
+        ({ cells }, headerIndex, rows) => {
+          const layout = {
+            delimiter,
+            headerIndex,
+            columnIndexes: findColumnIndexes(cells, columns),
+          };
+          return isPlausibleLayout(layout, rows) ? [layout] : [];
+        },
+      ),
+  );
+  return layouts.sort((left, right) => right.columnIndexes.size - left.columnIndexes.size)[0];
+}
+
+function toTableRow<Field extends string>(row: CsvRow, layout: Layout<Field>): TableRow<Field> {
+  const { lineNumber, cells } = row;
+  if (row.hasInvalidQuotes) throw new ImportError({ code: "invalidQuotes", lineNumber });
+  return {
+    lineNumber,
+    cells,
+    text: normalizeCell(cells.filter(Boolean).join(" · ")),
+    getCell: (field) => cells[layout.columnIndexes.get(field) ?? -1] ?? "",
+  };
+}
+
+/** Reads delimited text by its header row. Returns undefined when it has none. */
+export function readTable<Field extends string>(
+  text: string,
+  columns: ColumnKeywords<Field>,
+): Table<Field> | undefined {
+  const layout = findLayout(text, columns);
+  if (!layout) return undefined;
+
+  const firstDataIndex = layout.headerIndex + 1;
+  const csvRows = readCsvRows(text, layout.delimiter, firstDataIndex + MAX_IMPORT_ROW_COUNT + 1);
+  assertRowCount(csvRows.length - firstDataIndex);
+  const allRows = csvRows.map((row) => toTableRow(row, layout));
+  const header = allRows[layout.headerIndex];
+  if (!header) return undefined;
+
+  const rows = allRows
+    .filter((row) => row !== header)
+    .map((row, index) => {
+      if (index < layout.headerIndex || row.text === header.text) return skipRow(row, "heading");
+      // An unquoted delimiter inside a cell has shifted the cells that follow it.
+      return row.cells.slice(header.cells.length).some(Boolean) ? skipRow(row, "extraCells") : row;
+    });
+  return { header, rows };
+}

@@ -1,0 +1,56 @@
+import { MAX_NAME_LENGTH } from "../../schemas";
+import { hasLetter } from "../input/input-text";
+import { containsKeyword, foldCell, isKeyword } from "../input/keywords";
+import { type RowSource, type SkippedRow, skipRow } from "../skipped-row";
+import { PLAYER_KEYWORDS, STAFF_KEYWORDS } from "./roster-keywords";
+
+export interface ImportedPlayer {
+  displayName: string;
+  shirtNumber?: number;
+  position?: string;
+}
+
+/** What the preview needs to know about a player. None of it is stored. */
+export interface PlayerHints {
+  /** The start of `displayName`, where the input separates first and last name. */
+  firstName?: string;
+  /** The player's number in a list numbered 1, 2, 3, which may or may not be a shirt number. */
+  listNumber?: number;
+  /** The input has a number for the player that is invalid or ambiguous. */
+  hasUnreadableNumber?: boolean;
+}
+
+export type RosterEntry = ImportedPlayer & PlayerHints;
+
+const SHIRT_NUMBER = /^'?(?:#|n[or°]?\.?)? ?0?(\d{1,2})(?:[.,]0*)?$/;
+const MISSING_VALUE = /^(?:[-–—?./]*|n\/?a|tb[acd]|none)$/;
+
+export function isMissingValue(cell: string): boolean {
+  return MISSING_VALUE.test(cell.toLowerCase());
+}
+
+export function parseShirtNumber(cell: string): number | undefined {
+  const digits = SHIRT_NUMBER.exec(foldCell(cell))?.[1];
+  return digits === undefined ? undefined : Number(digits);
+}
+
+/** "Assistant coach" and "Non-player" are staff. "Player, Admin" is a player. */
+export function isStaffRole(role: string): boolean {
+  return (
+    containsKeyword(role, STAFF_KEYWORDS) &&
+    !role.split(/[,/&+]/).some((part) => isKeyword(part, PLAYER_KEYWORDS))
+  );
+}
+
+/** "Coach Pat" has a staff title. "Tom Trainer" has a last name. */
+export function hasStaffTitle(name: string): boolean {
+  const [firstWord = "", secondWord = ""] = name.split(" ");
+  return isKeyword(firstWord, STAFF_KEYWORDS) || isKeyword(firstWord + secondWord, STAFF_KEYWORDS);
+}
+
+export function validateEntry(entry: RosterEntry, source: RowSource): RosterEntry | SkippedRow {
+  const { displayName, position = "" } = entry;
+  if (!hasLetter(displayName)) return skipRow(source, "missingName");
+  const isTooLong = Math.max(displayName.length, position.length) > MAX_NAME_LENGTH;
+  return isTooLong ? skipRow(source, "nameTooLong") : entry;
+}

@@ -1,0 +1,167 @@
+import { parseRoster } from "./parse-roster";
+
+function parseNames(text: string) {
+  return parseRoster(text).players.map((player) => player.displayName);
+}
+
+it.each([
+  "7 Mateo Ruiz",
+  "7. Mateo Ruiz",
+  "7: Mateo Ruiz",
+  "07 – Mateo Ruiz",
+  "7-Mateo Ruiz",
+  "Nr. 7 Mateo Ruiz",
+  "Mateo Ruiz 7",
+  "Mateo Ruiz #7",
+  "Mateo Ruiz - 7",
+  "Mateo Ruiz: 7",
+  "Mateo Ruiz, 7",
+  "Mateo Ruiz (nº 7)",
+  "- *Mateo Ruiz* (7) ⚽✅",
+  "7️⃣ Mateo Ruiz",
+  "7 Mateo Ruiz (captain)",
+  "7 Ruiz, Mateo",
+  "7\tMateo\tRuiz",
+  "Mateo,Ruiz,7,ann@example.com",
+  '"Mateo Ruiz";"7";"12/03/2015"',
+  "7 Mateo Ruiz +44 7700 900123",
+  "7 Mateo Ruiz (mum: Ann 07700 900123)",
+  "7 Mateo Ruiz - parent: Ann Ruiz",
+  "[08/01/2027, 18:45:02] Pat Lane: 7 Mateo Ruiz",
+  "1. Mateo Ruiz (#7)",
+])("reads the line %j", (line) => {
+  expect(parseRoster(line).players).toEqual([{ displayName: "Mateo Ruiz", shirtNumber: 7 }]);
+});
+
+it("reads a position in cells without a header", () => {
+  expect(parseRoster("9\tKai Ng\tStriker\n4\tMia Vidal\tDefensa").players).toEqual([
+    { displayName: "Kai Ng", shirtNumber: 9, position: "Striker" },
+    { displayName: "Mia Vidal", shirtNumber: 4, position: "Defensa" },
+  ]);
+});
+
+it.each([
+  "Jean-Luc O’Neill",
+  "Tom Trainer",
+  "Rosa",
+  "Noé",
+  "Anna List",
+  "Иван Петров",
+  "李明",
+  "=A1+1",
+])("keeps the name %s", (name) => {
+  expect(parseNames(`• Kai Ng\n• ${name}`)).toEqual(["Kai Ng", name]);
+});
+
+it("does not take list numbering for shirt numbers", () => {
+  const roster = parseRoster("1. Noah\n2. Mateo\n3) Zoë");
+
+  expect(roster.players).toEqual([
+    { displayName: "Noah" },
+    { displayName: "Mateo" },
+    { displayName: "Zoë" },
+  ]);
+  expect(roster.playerHints.map((hints) => hints.listNumber)).toEqual([1, 2, 3]);
+});
+
+it("reads numbers with gaps as shirt numbers", () => {
+  expect(
+    parseRoster("1. Noah\n2. Mateo\n9. Zoë").players.map((player) => player.shirtNumber),
+  ).toEqual([1, 2, 9]);
+});
+
+it("flags a line with two different numbers", () => {
+  const roster = parseRoster("Kai Ng\t11\t7");
+
+  expect(roster.players).toEqual([{ displayName: "Kai Ng" }]);
+  expect(roster.playerHints).toEqual([{ hasUnreadableNumber: true }]);
+});
+
+it.each([
+  "Noah B., Mateo R., Zoë K.",
+  "Noah B.,Mateo R.,Zoë K.",
+  "Noah B.; Mateo R.; Zoë K.",
+  "Noah B., Mateo R. and Zoë K.",
+  "Squad: Noah B., Mateo R. & Zoë K.",
+  "Keepers: Noah B.\nDefenders: Mateo R., Zoë K.",
+])("reads several names on a line in %j", (text) => {
+  expect(parseNames(text)).toEqual(["Noah B.", "Mateo R.", "Zoë K."]);
+});
+
+it("reads a whole squad on one long line", () => {
+  expect(parseNames(Array(30).fill("Alexandra Richardson").join(", "))).toEqual(
+    Array(30).fill("Alexandra Richardson"),
+  );
+});
+
+it("reads lines of last names, a comma and first names", () => {
+  expect(parseNames("García López, Juan Carlos\nVidal, Mía")).toEqual([
+    "Juan Carlos García López",
+    "Mía Vidal",
+  ]);
+});
+
+it.each([
+  "Coach: Pat Lane",
+  "Coach Pat",
+  "Pat Lane (assistant coach)",
+  "Pat Lane - Trainer",
+  "Staff:\nPat Lane",
+  "Cuerpo técnico\nPat Lane",
+])("skips the staff in %j", (lines) => {
+  const roster = parseRoster(`Kai Ng\n${lines}`);
+
+  expect(roster.players).toEqual([{ displayName: "Kai Ng" }]);
+  expect(roster.skippedRows.at(-1)?.reason).toBe("staff");
+});
+
+it.each([
+  "Coaches:\nPat Lane\n\nKai Ng",
+  "Coaches:\nPat Lane\nPlayers:\nKai Ng",
+  "Coaches:\nPat Lane\n7 Kai Ng",
+])("ends the staff section in %j", (text) => {
+  expect(parseNames(text)).toEqual(["Kai Ng"]);
+});
+
+it.each([
+  "Name",
+  "*U12 Lions*",
+  "Under 12",
+  "Season 2026/27",
+  "Millbrook Lions",
+  "Hi all, here they are!",
+  "Hello parents, here is the list:",
+])("reports the heading %s", (heading) => {
+  const roster = parseRoster(`${heading}\n- Kai Ng\n- Mia Vidal`);
+
+  expect(roster.players).toHaveLength(2);
+  expect(roster.skippedRows).toMatchObject([{ lineNumber: 1, reason: "heading" }]);
+});
+
+it("reports a line with only a phone number, without the number", () => {
+  expect(parseRoster("Kai Ng\n+44 7700 900123").skippedRows).toEqual([
+    { lineNumber: 2, text: "", reason: "missingName" },
+  ]);
+});
+
+it.each(["Mia & Mila Vidal (twins)", "- Mia y Mila Vidal"])("reads %s as two players", (line) => {
+  expect(parseNames(line)).toEqual(["Mia Vidal", "Mila Vidal"]);
+});
+
+it.each(["Kai Ng GK", "Kai Ng, GK", "Kai Ng (GK)"])("reads the position in %s", (line) => {
+  expect(parseRoster(line).players).toEqual([{ displayName: "Kai Ng", position: "GK" }]);
+});
+
+it("does not take a role for a header", () => {
+  expect(parseNames("Kai Ng,Player\nPat Lane,Staff\nMia Vidal,Player")).toEqual([
+    "Kai Ng",
+    "Mia Vidal",
+  ]);
+});
+
+it("reads only the players of a call-up notice", () => {
+  expect(parseNames("CALL-UP\nMeet: 09:45\nKit: Red home\n\n1. Noah B. (#1)\n2. Kai")).toEqual([
+    "Noah B.",
+    "Kai",
+  ]);
+});
