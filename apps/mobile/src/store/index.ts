@@ -1,3 +1,3 @@
-export { type AppState, type AppStore, createAppStore } from "./app-store";
+export { type AppStore, createAppStore } from "./app-store";
 export { getMatchTeam } from "./selectors";
 export { StoreProvider, useAppActions, useAppStore, useAppStoreApi } from "./store-provider";

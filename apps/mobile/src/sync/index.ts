@@ -1,3 +1,2 @@
 export * from "./poll-hooks";
 export { SyncProvider } from "./sync-provider";
-export type { PollConnection } from "./sync-status";

@@ -60,7 +60,7 @@ function waitForEmptyQueue({ store }) {
 
 async function countAnswersAfterReplies({ store, getMatch }, replyCount) {
   await waitForState(store, () => Object.keys(getMatch().replies).length === replyCount);
-  return countAnswers(getMatch(), getActivePlayers(store.getState().teams["team-1"]));
+  return countAnswers(getMatch().replies, getActivePlayers(store.getState().teams["team-1"]));
 }
 
 async function startLivePoll() {
