@@ -18,7 +18,7 @@ const REMINDER = { matchId: "match-1", firesAt: "2027-01-15T09:30:00.000Z" };
 
 function startWithReminders(records = {}, permission = "granted") {
   const notifications = Object.assign(new FakeNotifications(), { permission });
-  return startWithFakeServer({ settings: { reminderPreference: "on" }, ...records }, notifications);
+  return startWithFakeServer({ settings: { isReminderEnabled: true }, ...records }, notifications);
 }
 
 it("schedules a reminder 24 h before the kick-off of a polling match", async () => {
@@ -34,11 +34,7 @@ it.each([
     { matches: [buildPollingMatch({ startsAt: "2027-01-09T10:00:00+01:00" })] },
     "granted",
   ],
-  [
-    "a coach who has not chosen reminders",
-    { settings: { reminderPreference: "unset" } },
-    "granted",
-  ],
+  ["a coach who has not chosen reminders", { settings: { isReminderEnabled: false } }, "granted"],
   ["a denied permission", {}, "denied"],
 ])("schedules nothing for %s", async (_, records, permission) => {
   const { notifications } = await startWithReminders(records, permission);
@@ -68,7 +64,7 @@ it.each([
   ["cancel", (actions) => actions.cancelMatch("match-1")],
   ["delete", (actions) => actions.deleteMatch("match-1")],
   ["deleting all data", (actions) => actions.deleteAllData()],
-  ["switching reminders off", (actions) => actions.updateSettings({ reminderPreference: "off" })],
+  ["switching reminders off", (actions) => actions.updateSettings({ isReminderEnabled: false })],
 ])("cancels the reminder on %s", async (_, applyChange) => {
   const { notifications, actions } = await startWithReminders();
 
@@ -85,7 +81,7 @@ it("schedules the reminders of an imported backup", async () => {
     buildAppData({
       teams: [buildTeam()],
       matches: [buildPollingMatch()],
-      settings: { reminderPreference: "on" },
+      settings: { isReminderEnabled: true },
     }),
   );
   await flushPromises();
@@ -95,7 +91,7 @@ it("schedules the reminders of an imported backup", async () => {
 
 it.each([
   ["in the system settings", () => returnToForeground()],
-  ["with the reminder switch", (actions) => actions.updateSettings({ reminderPreference: "on" })],
+  ["with the reminder switch", (actions) => actions.updateSettings({ isReminderEnabled: true })],
 ])("schedules once the permission is granted %s", async (_, applyChange) => {
   const { notifications, actions } = await startWithReminders({}, "undetermined");
   notifications.permission = "granted";

@@ -8,7 +8,7 @@ import { getMatchTeam } from "../store/selectors";
 import type { SyncDependencies } from "./sync-dependencies";
 
 function listReminders(data: AppData): Reminder[] {
-  if (data.settings.reminderPreference !== "on") return [];
+  if (!data.settings.isReminderEnabled) return [];
   const language = getInterfaceLanguage(data.settings);
   return Object.values(data.matches)
     .filter((match) => match.status === "polling")

@@ -54,7 +54,7 @@ const settings = fc.record({
     month: fc.integer({ min: 1, max: 12 }),
     day: fc.integer({ min: 1, max: 28 }),
   }),
-  reminderPreference: fc.constantFrom("unset", "on", "off"),
+  isReminderEnabled: fc.boolean(),
   lastExportedAt: makeOptional(timestamp),
 });
 

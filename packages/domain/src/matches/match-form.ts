@@ -45,3 +45,8 @@ export function toMatchFormInput(match: Match): MatchFormInput {
     notes: match.notes ?? "",
   };
 }
+
+/** Whether the match can still be edited or cancelled. */
+export function isMatchEditable({ status }: Pick<Match, "status">): boolean {
+  return status === "draft" || status === "polling";
+}

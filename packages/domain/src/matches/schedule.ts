@@ -2,7 +2,7 @@ import type { Match, PublishedMatch } from "../schemas";
 import { getEndOfLocalDay, getLocalDate, toZonedTimestamp } from "../time";
 
 /** A match stays upcoming until the end of its local day. */
-export function isUpcoming(match: Match, now: Date): boolean {
+export function isUpcoming(match: Pick<Match, "startsAt">, now: Date): boolean {
   return now <= getEndOfLocalDay(match.startsAt);
 }
 

@@ -1,3 +1,4 @@
 export * from "./merge-votes";
 export * from "./poll-preconditions";
 export * from "./replies";
+export * from "./reply-by-date";

@@ -3,7 +3,15 @@ import { addDays } from "date-fns/addDays";
 import { type Match, MAX_DAYS_AHEAD, type Team } from "../schemas";
 import { isActivePlayer } from "../teams";
 
-export type PollPreconditionError = "noActivePlayers" | "kickoffPassed" | "kickoffTooDistant";
+type KickoffError = "kickoffPassed" | "kickoffTooDistant";
+
+export type PollPreconditionError = KickoffError | "noActivePlayers";
+
+export function checkPollKickoff(startsAt: string, now: Date): KickoffError | undefined {
+  const kickoff = new Date(startsAt);
+  if (kickoff <= now) return "kickoffPassed";
+  return kickoff > addDays(now, MAX_DAYS_AHEAD) ? "kickoffTooDistant" : undefined;
+}
 
 /** Returns the reason why a poll cannot be uploaded, if there is one. */
 export function checkPollPreconditions(
@@ -11,8 +19,7 @@ export function checkPollPreconditions(
   team: Team,
   now: Date,
 ): PollPreconditionError | undefined {
-  const kickoff = new Date(match.startsAt);
-  if (!team.players.some(isActivePlayer)) return "noActivePlayers";
-  if (kickoff <= now) return "kickoffPassed";
-  return kickoff > addDays(now, MAX_DAYS_AHEAD) ? "kickoffTooDistant" : undefined;
+  return team.players.some(isActivePlayer)
+    ? checkPollKickoff(match.startsAt, now)
+    : "noActivePlayers";
 }

@@ -20,13 +20,18 @@ export function hasDeclined(replies: PlayerReplies | undefined): boolean {
   return hasReplyConflict(replies) && replies?.family?.answer === "unavailable";
 }
 
+/** Whether the player is available, with no newer family answer to the contrary. */
+export function isAvailable(replies: PlayerReplies | undefined): boolean {
+  return getEffectiveAnswer(replies) === "available" && !hasReplyConflict(replies);
+}
+
 export function isNewerReply(reply: Reply, other: Reply): boolean {
   return Date.parse(reply.updatedAt) > Date.parse(other.updatedAt);
 }
 
-export function countAnswers(match: Match, players: readonly Player[]): AnswerCounts {
+export function countAnswers(replies: Match["replies"], players: readonly Player[]): AnswerCounts {
   const counts = { available: 0, unavailable: 0, none: 0 };
-  for (const player of players) counts[getEffectiveAnswer(match.replies[player.id])] += 1;
+  for (const player of players) counts[getEffectiveAnswer(replies[player.id])] += 1;
   return counts;
 }
 

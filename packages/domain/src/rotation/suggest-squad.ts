@@ -1,5 +1,5 @@
 import { findLastPublishedMatch } from "../call-ups";
-import { getEffectiveAnswer, hasDeclined } from "../polls";
+import { isAvailable } from "../polls";
 import type { Match, Team } from "../schemas";
 import { comparePlayers, getActivePlayers, isActivePlayer } from "../teams";
 import type { PlayerRotation } from "./compute-rotation";
@@ -47,7 +47,7 @@ export function suggestSquad({
     .filter(({ player }) => isActivePlayer(player) && !selectedPlayerIds.includes(player.id))
     .sort(compareSelectionPriority)
     .map(({ player }) => player.id)
-    .filter((id) => getEffectiveAnswer(replies[id]) === "available" && !hasDeclined(replies[id]));
+    .filter((playerId) => isAvailable(replies[playerId]));
   const vacancyCount = Math.max(0, squadSize - selectedPlayerIds.length);
   return [...selectedPlayerIds, ...candidateIds.slice(0, vacancyCount)];
 }

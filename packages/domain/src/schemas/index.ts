@@ -3,7 +3,7 @@ export type { CallUp, CallUpDraft } from "./call-up";
 export * from "./limits";
 export * from "./match";
 export * from "./poll";
-export type { Answer, PlayerReplies, Reply } from "./reply";
+export { type Answer, ANSWERS, type PlayerReplies, type Reply } from "./reply";
 export * from "./settings";
 export * from "./team";
 export * from "./venue";

@@ -2,7 +2,9 @@ import { z } from "zod";
 
 import { timestampSchema } from "./primitives";
 
-export const answerSchema = z.enum(["available", "unavailable", "none"]);
+export const ANSWERS = ["available", "unavailable", "none"] as const;
+
+export const answerSchema = z.enum(ANSWERS);
 
 const replySchema = z.object({ answer: answerSchema, updatedAt: timestampSchema });
 

@@ -11,7 +11,7 @@ export const settingsSchema = z.object({
   messageLanguage: languageSchema.optional(),
   messageFormat: z.enum(MESSAGE_FORMATS),
   seasonStart: z.object({ month: z.int().min(1).max(12), day: z.int().min(1).max(31) }),
-  reminderPreference: z.enum(["unset", "on", "off"]),
+  isReminderEnabled: z.boolean(),
   lastExportedAt: z.iso.datetime().optional(),
 });
 
@@ -23,5 +23,5 @@ export type SeasonStart = Settings["seasonStart"];
 export const DEFAULT_SETTINGS: Settings = {
   messageFormat: "whatsapp",
   seasonStart: { month: 8, day: 1 },
-  reminderPreference: "unset",
+  isReminderEnabled: false,
 };

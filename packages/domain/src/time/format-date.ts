@@ -16,6 +16,7 @@ const DEFAULT_PATTERNS = {
   dayMonthYear: "d MMM yyyy",
   monthYear: "LLLL yyyy",
   month: "LLL",
+  day: "d",
   weekday: "EEE",
 };
 

@@ -15,10 +15,9 @@ interface CounterTileProps {
 export function CounterTile({ count, label, tone }: CounterTileProps): ReactElement {
   const { container, content } = TONES[tone];
   return (
-    <View accessible aria-label={`${label} ${count}`} style={{ flexGrow: 1 }}>
+    <View accessible aria-label={`${label} ${count}`} style={{ flexGrow: 1, minWidth: "31%" }}>
       <Pulse value={count}>
         <YStack
-          minWidth={88}
           paddingHorizontal={12}
           paddingVertical={10}
           borderRadius="$button"

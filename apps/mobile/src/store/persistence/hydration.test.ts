@@ -158,7 +158,7 @@ describe("a corrupt record", () => {
   it("of the settings does not stop new settings from being stored", async () => {
     const storage = new FakeStorage(DATA);
     storage.corruptRecord("settings");
-    for (const changes of [{ messageLanguage: "es" }, { reminderPreference: "on" }]) {
+    for (const changes of [{ messageLanguage: "es" }, { isReminderEnabled: true }]) {
       const { actions } = await hydrateStore(storage);
       actions.updateSettings(changes);
       await actions.flushWrites();
@@ -166,7 +166,7 @@ describe("a corrupt record", () => {
 
     const { settings } = await storage.readData();
 
-    expect(settings).toMatchObject({ messageLanguage: "es", reminderPreference: "on" });
+    expect(settings).toMatchObject({ messageLanguage: "es", isReminderEnabled: true });
   });
 
   it("of the pointer falls back to the stored generation", async () => {

@@ -1,0 +1,1 @@
+export { MatchListScreen as default } from "../../src/features/matches/match-list-screen";

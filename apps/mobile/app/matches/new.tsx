@@ -1,0 +1,1 @@
+export { NewMatchScreen as default } from "../../src/features/matches/new-match-screen";

@@ -1,0 +1,22 @@
+import { router } from "expo-router";
+import SearchX from "lucide-react-native/icons/search-x";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ScreenHeader } from "./screen-header";
+import { StatusScreen } from "./status-screen";
+
+export function NotFoundScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ScreenHeader title="" />
+      <StatusScreen
+        icon={SearchX}
+        title={t("notFound.title")}
+        message={t("notFound.message")}
+        action={{ label: t("notFound.action"), onPress: () => router.dismissTo("/") }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+jest.mock("expo-localization", () => ({
+  getLocales: jest.fn(() => [{ languageCode: "en" }]),
+  getCalendars: jest.fn(() => [{ timeZone: "Europe/Madrid" }]),
+}));

@@ -1,0 +1,13 @@
+/* A browser centres the text in a button, and a phone does not. */
+button {
+  text-align: inherit;
+}
+
+dialog {
+  max-width: 80vw;
+  border: 0;
+  border-radius: 16px;
+  font: 14px system-ui;
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+}
