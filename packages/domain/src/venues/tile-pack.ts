@@ -20,6 +20,11 @@ export interface Tile {
   y: number;
 }
 
+export interface TilePack {
+  byteCount: number;
+  readPng: (tile: Tile, colorScheme: MapColorScheme) => Uint8Array;
+}
+
 /** Lists the tiles of zoom `z` by row, then column. */
 export function listTiles(z: number): Tile[] {
   return Array.from({ length: 4 ** z }, (_, index) => ({
@@ -37,11 +42,7 @@ export function encodeTilePack(
   return encodeBlobTable([...COLOR_SCHEMES.map((scheme) => headers[scheme]), ...bodies]);
 }
 
-export function readTilePng(
-  pack: Uint8Array,
-  { z, x, y }: Tile,
-  colorScheme: MapColorScheme,
-): Uint8Array<ArrayBuffer> {
+function readTilePng(pack: Uint8Array, { z, x, y }: Tile, colorScheme: MapColorScheme): Uint8Array {
   const lowerZoomTileCount = (4 ** z - 1) / 3;
   const header = readBlob(pack, COLOR_SCHEMES.indexOf(colorScheme));
   const body = readBlob(pack, COLOR_SCHEMES.length + lowerZoomTileCount + y * 2 ** z + x);
@@ -49,4 +50,12 @@ export function readTilePng(
   png.set(header);
   png.set(body, header.length);
   return png;
+}
+
+/** Keeps `bytes` in a closure, because React's development build enumerates arrays in props. */
+export function openTilePack(bytes: Uint8Array): TilePack {
+  return {
+    byteCount: bytes.length,
+    readPng: (tile, colorScheme) => readTilePng(bytes, tile, colorScheme),
+  };
 }

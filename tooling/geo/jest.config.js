@@ -1,0 +1,4 @@
+/** @type {import("jest").Config} */
+module.exports = {
+  transform: { "\\.ts$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
+};

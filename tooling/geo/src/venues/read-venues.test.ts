@@ -1,0 +1,20 @@
+import { encodeVenueIndex, openVenueIndex, searchVenues } from "@squadsheet/domain";
+
+import { readVenues } from "./read-venues";
+
+describe("the venue list", () => {
+  const venues = readVenues();
+  const index = openVenueIndex(encodeVenueIndex(venues));
+
+  it("has at least 300 venues", () => {
+    expect(venues.length).toBeGreaterThanOrEqual(300);
+  });
+
+  it.each([
+    ["santiago bernabeu", "Estadio Santiago Bernabéu"],
+    ["wembley stadium", "Wembley Stadium"],
+    ["meazza san siro", "Stadio Giuseppe Meazza (San Siro)"],
+  ])('ranks the famous ground first for "%s"', (query, expectedName) => {
+    expect(searchVenues(query, { savedVenues: [], index }).listed[0].name).toBe(expectedName);
+  });
+});
