@@ -1,0 +1,53 @@
+import * as Location from "expo-location";
+import { Platform } from "react-native";
+
+import { nativeLocation } from "./location";
+
+jest.mock("expo-location", () => ({
+  Accuracy: { High: 4 },
+  PermissionStatus: { DENIED: "denied" },
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+}));
+
+describe("nativeLocation", () => {
+  it.each([
+    ["denied", true],
+    ["undetermined", false],
+    ["granted", false],
+  ])("maps the status %s to denied = %s", async (status, expected) => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ status });
+    Location.hasServicesEnabledAsync.mockResolvedValue(true);
+
+    expect(await nativeLocation.isPermissionDenied()).toBe(expected);
+  });
+
+  it("trusts a denial while services are off only on Android", async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ status: "denied" });
+    Location.hasServicesEnabledAsync.mockResolvedValue(false);
+
+    expect(await nativeLocation.isPermissionDenied()).toBe(Platform.OS === "android");
+  });
+
+  it("returns the answer to the foreground prompt", async () => {
+    Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+
+    expect(await nativeLocation.requestPermission()).toBe(true);
+  });
+
+  it.each([
+    [12, 12],
+    [null, Infinity],
+  ])("converts a position with the accuracy %s", async (accuracy, accuracyMeters) => {
+    Location.getCurrentPositionAsync.mockResolvedValue({
+      coords: { latitude: 51.5, longitude: -0.1, accuracy },
+    });
+
+    expect(await nativeLocation.getPosition()).toEqual({
+      coordinates: { lat: 51.5, lng: -0.1 },
+      accuracyMeters,
+    });
+  });
+});
