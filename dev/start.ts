@@ -20,6 +20,7 @@ interface Target {
   bindAddress: string;
   serverUrl: string;
   corsOrigins: string[];
+  isRateLimitEnabled: boolean;
 }
 
 function getPhoneTarget(): Target {
@@ -30,6 +31,7 @@ function getPhoneTarget(): Target {
     bindAddress: "0.0.0.0",
     serverUrl: process.env.PUBLIC_URL || `http://${address}:${SERVER_PORT}`,
     corsOrigins: [],
+    isRateLimitEnabled: true,
   };
 }
 
@@ -40,6 +42,8 @@ function getPreviewTarget(): Target {
     bindAddress: LOOPBACK_ADDRESS,
     serverUrl: `http://${LOOPBACK_ADDRESS}:${SERVER_PORT}`,
     corsOrigins: ["localhost", LOOPBACK_ADDRESS].map((host) => `http://${host}:${PREVIEW_PORT}`),
+    // Each load of the demo data creates a poll, and the server listens on loopback only.
+    isRateLimitEnabled: false,
   };
 }
 
@@ -65,7 +69,7 @@ async function runTarget(target: Target): Promise<number> {
       databaseUrl,
       publicUrl: target.serverUrl,
       corsOrigins: target.corsOrigins,
-      isRateLimitEnabled: true,
+      isRateLimitEnabled: target.isRateLimitEnabled,
       isReloadEnabled: true,
     }),
     foreground: buildExpoCommand(target),

@@ -11,12 +11,20 @@ interface ChipProps extends Action {
   isSelected?: boolean;
   /** Shows that the chip opens a list of options. */
   hasMenu?: boolean;
+  /** Defaults to `label`. */
+  accessibleName?: string;
 }
 
-export function Chip({ label, onPress, isSelected, hasMenu }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  hasMenu,
+  accessibleName = label,
+}: ChipProps): ReactElement {
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibleName}
       aria-selected={isSelected}
       onPress={() => onPress()}
       style={{ maxWidth: 260 }}
