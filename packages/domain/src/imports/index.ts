@@ -1,7 +1,9 @@
 export { toIsoDate } from "./fixtures/date-text";
+export { fixtureFormSchema } from "./fixtures/fixture-form";
 export {
   createFixtureRecords,
   type FixtureChoices,
+  type FixtureContext,
   isFixtureIncomplete,
   planFixtureImport,
   type PlannedFixture,

@@ -31,6 +31,7 @@ export function normalizeInput(text: string): string {
   assertByteCount(new TextEncoder().encode(text).length);
   // U+FFFD is what a lenient decoder leaves of another encoding.
   if (text.includes("\ufffd")) throw new ImportError({ code: "notUtf8" });
+  if (/^(?:https?|webcal):\/\/\S+$/.test(text.trim())) throw new ImportError({ code: "linkOnly" });
   return text.replace(INVISIBLE_CHARACTERS, "").replace(/\r\n?/g, "\n").replace(MARKUP_LINES, "");
 }
 
