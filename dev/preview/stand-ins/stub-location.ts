@@ -5,9 +5,14 @@ import { getPreviewOption } from "../preview-options";
 /** One of "denied", "disabled", "timeout" and "approximate". */
 const failure = getPreviewOption("location");
 
+let isDenied = false;
+
 export const stubLocation: LocationAdapter = {
-  isPermissionDenied: async () => failure === "denied",
-  requestPermission: async () => failure !== "denied",
+  isPermissionDenied: async () => isDenied,
+  async requestPermission() {
+    isDenied = failure === "denied";
+    return !isDenied;
+  },
   hasServicesEnabled: async () => failure !== "disabled",
   async getPosition() {
     if (failure === "timeout") await new Promise(() => {});
