@@ -11,6 +11,7 @@ export { EmptyState } from "./feedback/empty-state";
 export { Pulse } from "./feedback/pulse";
 export { Spinner } from "./feedback/spinner";
 export { Stepper } from "./feedback/stepper";
+export { useAnnouncement } from "./feedback/use-announcement";
 export { FieldRow } from "./fields/field-frame";
 export { PickerField } from "./fields/picker-field";
 export { SegmentedControl } from "./fields/segmented-control";

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "../../src/navigation/not-found-screen";
+export { TeamListScreen as default } from "../../src/features/teams/list/team-list-screen";

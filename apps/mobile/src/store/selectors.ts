@@ -7,6 +7,10 @@ export function getMatchTeam({ teams }: Pick<AppData, "teams">, match: Match): T
   return team;
 }
 
+export function getTeamMatches({ matches }: AppData, teamId: string): Match[] {
+  return Object.values(matches).filter((match) => match.teamId === teamId);
+}
+
 export function findMatchByPollId({ matches }: AppData, pollId: string): Match | undefined {
   return Object.values(matches).find((match) => match.poll?.id === pollId);
 }

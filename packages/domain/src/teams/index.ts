@@ -1,3 +1,4 @@
 export * from "./player-form";
 export * from "./roster";
 export * from "./team-form";
+export * from "./team-matches";

@@ -45,3 +45,13 @@ export function findRosterConflict(
   }
   return activeTeammates.length >= MAX_ACTIVE_PLAYER_COUNT ? "rosterFull" : undefined;
 }
+
+export function getTeammates(team: Team, playerId: string): Player[] {
+  return team.players.filter((player) => player.id !== playerId);
+}
+
+/** Returns the distinct positions of the active players, in the order of their shirt numbers. */
+export function listPositions(players: readonly Player[]): string[] {
+  const activePlayers = players.filter(isActivePlayer).sort(comparePlayers);
+  return [...new Set(activePlayers.flatMap((player) => player.position ?? []))];
+}

@@ -1,6 +1,8 @@
 import { z } from "zod";
 
-import { createRequiredLineField, optionalLineField } from "../schemas/form-fields";
+import type { Team } from "../schemas";
+import { createRequiredLineField, normalizeLine, optionalLineField } from "../schemas/form-fields";
+import { foldText } from "../text";
 
 export const teamFormSchema = z.object({
   name: createRequiredLineField("teamNameRequired"),
@@ -11,3 +13,25 @@ export const teamFormSchema = z.object({
 
 export type TeamFormInput = z.input<typeof teamFormSchema>;
 export type TeamFormValues = z.output<typeof teamFormSchema>;
+
+export function createTeam(
+  values: Pick<TeamFormValues, "name"> & Partial<TeamFormValues>,
+  origin: Pick<Team, "id" | "createdAt">,
+): Team {
+  return { ...origin, ...values, archived: false, players: [] };
+}
+
+/** Returns an empty form when `team` is omitted. */
+export function toTeamFormInput(team?: Team): TeamFormInput {
+  return {
+    name: team?.name ?? "",
+    category: team?.category ?? "",
+    defaultKit: team?.defaultKit ?? "",
+    defaultVenueId: team?.defaultVenueId ?? "",
+  };
+}
+
+/** Ignores letter case, accents and extra white space. */
+export function isSameTeamName(left: string, right: string): boolean {
+  return foldText(normalizeLine(left)) === foldText(normalizeLine(right));
+}

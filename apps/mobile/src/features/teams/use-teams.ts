@@ -1,7 +1,8 @@
-import type { Team } from "@squadsheet/domain";
+import type { Match, Team } from "@squadsheet/domain";
 import { useShallow } from "zustand/react/shallow";
 
-import { useAppStore } from "../../store";
+import { useRetainedRecord } from "../../navigation/use-retained-record";
+import { getTeamMatches, useAppStore } from "../../store";
 
 /** Returns every team, oldest first. */
 export function useTeams(): Team[] {
@@ -16,4 +17,12 @@ export function useTeams(): Team[] {
 
 export function useActiveTeams(): Team[] {
   return useTeams().filter((team) => !team.archived);
+}
+
+export function useTeam(teamId: string): Team | undefined {
+  return useRetainedRecord(useAppStore((state) => state.teams[teamId]));
+}
+
+export function useTeamMatches(teamId: string): Match[] {
+  return useAppStore(useShallow((state) => getTeamMatches(state, teamId)));
 }

@@ -1,5 +1,6 @@
-import type { Player, Team } from "@squadsheet/domain";
+import { isPlayerInHistory, type Player, type Team } from "@squadsheet/domain";
 
+import { getTeamMatches } from "../selectors";
 import type { DataAccess } from "./data-access";
 import { filterRecords } from "./record-map";
 
@@ -48,9 +49,7 @@ export function createTeamSlice({ getData, commit }: DataAccess): TeamActions {
     },
 
     deletePlayer(teamId, playerId) {
-      const isInHistory = Object.values(getData().matches).some(
-        (match) => match.teamId === teamId && match.callUp?.rosterSnapshot[playerId] !== undefined,
-      );
+      const isInHistory = isPlayerInHistory(getTeamMatches(getData(), teamId), playerId);
       updatePlayers(teamId, (players) =>
         isInHistory
           ? players.map((player) =>

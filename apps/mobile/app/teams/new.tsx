@@ -1,0 +1,1 @@
+export { NewTeamScreen as default } from "../../src/features/teams/editor/new-team-screen";
