@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "../../src/navigation/not-found-screen";
+export { SettingsScreen as default } from "../../src/features/settings/settings-screen";

@@ -1,9 +1,18 @@
-import { Button, EmptyState, ListScreen, PitchIllustration, Screen, YStack } from "@squadsheet/ui";
+import {
+  Button,
+  EmptyState,
+  ListScreen,
+  PitchIllustration,
+  Screen,
+  TextButton,
+  YStack,
+} from "@squadsheet/ui";
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useBackupImport } from "../../settings/data/use-backup-import";
 import { useTeams } from "../use-teams";
 import { ArchivedTeams } from "./archived-teams";
 import { TeamCard } from "./team-card";
@@ -11,6 +20,7 @@ import { TeamCard } from "./team-card";
 export function TeamListScreen(): ReactElement {
   const { t } = useTranslation("teams");
   const teams = useTeams();
+  const { startImport, importSheet } = useBackupImport();
   const newTeamAction = { label: t("list.newTeam"), onPress: () => router.navigate("/teams/new") };
   return (
     <>
@@ -22,6 +32,7 @@ export function TeamListScreen(): ReactElement {
             message={t("list.emptyMessage")}
           >
             <Button {...newTeamAction} icon={Plus} />
+            <TextButton label={t("list.restoreBackup")} onPress={startImport} />
           </EmptyState>
         </Screen>
       ) : (
@@ -37,6 +48,7 @@ export function TeamListScreen(): ReactElement {
           floatingAction={newTeamAction}
         />
       )}
+      {importSheet}
     </>
   );
 }

@@ -1,0 +1,24 @@
+import { RowGroup, SectionHeader, Text, YStack } from "@squadsheet/ui";
+import type { ReactElement, ReactNode } from "react";
+
+interface SettingsSectionProps {
+  title: string;
+  footnote?: string;
+  /** One row for each child. */
+  children: ReactNode;
+}
+
+export function SettingsSection({ title, footnote, children }: SettingsSectionProps): ReactElement {
+  return (
+    // The margin cancels the screen's gap, because `SectionHeader` has its own.
+    <YStack marginTop={-12}>
+      <SectionHeader title={title} />
+      <RowGroup>{children}</RowGroup>
+      {footnote !== undefined && (
+        <Text variant="caption" paddingHorizontal={4} paddingTop={8}>
+          {footnote}
+        </Text>
+      )}
+    </YStack>
+  );
+}
