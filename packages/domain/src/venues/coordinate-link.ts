@@ -14,14 +14,14 @@ const MARKER_PATTERNS = [
   `[?&]mlon=${LNG}.*&mlat=${LAT}`,
   `[?&]to=ll\\.${LAT},${LNG}`, // Waze
   `[?&]sp=point\\.${LAT}_${LNG}`, // Bing
-  `^geo:${LAT},${LNG}`,
 ].map((pattern) => new RegExp(pattern, "i"));
 
-// The centre of a view identifies a pitch only at street zoom.
+// The centre of a view identifies a pitch only at street zoom, and not for a route or a search.
 const VIEWPORT_PATTERNS = [
   `/maps/(?:place/[^/]*/)?@${LAT},${LNG}(?:,${STREET_ZOOM}z|,\\d{1,3}m|$)`,
-  `#map=${STREET_ZOOM}/${LAT}/${LNG}`,
+  `^(?!.*/(?:directions|search)\\?).*#map=${STREET_ZOOM}/${LAT}/${LNG}`,
   `[?&]cp=${LAT}~${LNG}&lvl=${STREET_ZOOM}`,
+  `^geo:${LAT},${LNG}`,
 ].map((pattern) => new RegExp(pattern));
 
 const ROUTE_END_PATTERN = new RegExp(`!1d${LNG}!2d${LAT}(?!.*!1m\\d)`);
@@ -49,8 +49,9 @@ export function parseCoordinateLink(url: URL): Coordinates | null {
 
   const link = decodeLinkPart(url.href);
   const segments = url.pathname
+    .replace(/\/$/, "")
     .split("/")
-    .filter((segment) => !/^(@|data=|$)/.test(segment))
+    .filter((segment) => !/^(@|data=)/.test(segment))
     .map(decodeLinkPart);
   if (segments.includes("dir")) {
     return parseFirstValue(segments.slice(-1)) ?? matchPatterns(link, [ROUTE_END_PATTERN]);

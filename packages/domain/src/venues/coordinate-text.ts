@@ -9,6 +9,9 @@ const SUFFIXED_PAIR = new RegExp(`^(${ANGLE} ?[NSEW])(?:${SEPARATOR})?(${ANGLE} 
 const PREFIXED_PAIR = new RegExp(`^([NSEW] ?${ANGLE})(?:${SEPARATOR})?([NSEW] ?${ANGLE})$`);
 const LABELLED_PAIR = /^LAT[A-Z]*[ .:=]*(.+?)[ ,;]*(?:LON[A-Z]*|LNG)[ .:=]*(.+)$/;
 
+// A caption such as "GPS:", then quotation marks and emoji. "Lon, lat:" changes the order, so it stays.
+const CAPTION_PREFIX = /^(?!.*\bLAT)(?:[^\d:]{2,}:)?[ "@\p{So}]*/u;
+
 function normalizeNotation(text: string): string {
   return text
     .toUpperCase()
@@ -18,7 +21,9 @@ function normalizeNotation(text: string): string {
     .replace(/[″”“]|''/g, '"')
     .replace(/[\s\p{Cf}()[\]]+/gu, " ")
     .trim()
-    .replace(LABELLED_PAIR, "$1;$2");
+    .replace(LABELLED_PAIR, "$1;$2")
+    .replace(CAPTION_PREFIX, "")
+    .replace(/[."]+$/, "");
 }
 
 function parseDecimal(text: string): number {

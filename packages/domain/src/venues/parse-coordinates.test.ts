@@ -24,6 +24,9 @@ describe("parseCoordinates", () => {
     ["51 30 36 N 0 15 0 W", 51.51, -0.25],
     ["51,5549° N, 0,0218° W", 51.5549, -0.0218],
     ["0.0218W 51.5549N", 51.5549, -0.0218],
+    ["Coordenadas GPS: 40,4531; -3,6883", 40.4531, -3.6883],
+    ["📍 -34.6356, -58.3648.", -34.6356, -58.3648],
+    ['"51.5549, -0.0218"', 51.5549, -0.0218],
   ])("reads the pair %j", (text, lat, lng) => {
     expect(parseCoordinates(text)).toEqual({ lat, lng });
   });
@@ -71,7 +74,10 @@ describe("parseCoordinates", () => {
     ["https://www.waze.com/live-map/directions?to=ll.38.7527%2C-9.1847", 38.7527, -9.1847],
     ["https://www.bing.com/maps?cp=38.7527%7E-9.1847&lvl=17.0", 38.7527, -9.1847],
     ["geo:0,0?q=53.4308,-2.9608(Pitch)", 53.4308, -2.9608],
+    ["geo:53.4,-2.9?q=53.4308,-2.9608(Pitch)", 53.4308, -2.9608],
     ["geo:53.4308,-2.9608;u=35", 53.4308, -2.9608],
+    ["https://maps.google.com/?q=51.5549, -0.0218", 51.5549, -0.0218],
+    ['"https://maps.apple.com/?ll=48.8414,2.253"', 48.8414, 2.253],
   ])("reads the link %j", (text, lat, lng) => {
     expect(parseCoordinates(text)).toEqual({ lat, lng });
   });
@@ -96,6 +102,10 @@ describe("parseCoordinates", () => {
       "the view of a route to a named destination",
       "https://maps.apple.com/?daddr=Pitch&ll=50.1,1.1",
     ],
+    ["a route with no destination", "https://www.google.com/maps/dir/50.1,1.1//@50.1,1.1,16z"],
+    ["the centre of a route", "https://www.openstreetmap.org/directions?route=A#map=16/45.5/9.2"],
+    ["the centre of a search result list", "https://osm.org/search?query=pitch#map=16/45.5/9.2"],
+    ["a caption that reverses the order", "Lon, lat: 9.124, 45.478"],
     ["a malformed link", "https://[51.5,0.1"],
   ])("returns null for %s", (_, text) => {
     expect(parseCoordinates(text)).toBeNull();

@@ -4,12 +4,13 @@ import { parseCoordinateText } from "./coordinate-text";
 
 export const MAX_LOCATION_LENGTH = 2000;
 
+/** A link ends at whitespace, except for the space inside a typed pair: "?q=51.5, -0.1". */
+const LINK_PATTERN = /\b(?:https?:\/\/|geo:)(?:[=:]-?\d+\.\d+, (?=-?\d+\.\d)|[^\s\p{C}<>])+/iu;
+
 /** Returns the first link in `text`. Map apps share a link together with the venue's name. */
 export function extractLink(text: string): string | undefined {
   const textWithScheme = text.trim().replace(/^(?:[a-z]+\.)+[a-z]{2,3}\//i, "https://$&");
-  const link = /\b(?:https?:\/\/|geo:)[^\s\p{C}<>]+/iu
-    .exec(textWithScheme)?.[0]
-    .replace(/[.,;]+$/, "");
+  const link = LINK_PATTERN.exec(textWithScheme)?.[0].replace(/ |[.,;"”]+$/g, "");
   return link !== undefined && URL.canParse(link) ? link : undefined;
 }
 
