@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "../../src/navigation/not-found-screen";
+export { HistoryScreen as default } from "../../src/features/history/history-screen";

@@ -6,6 +6,7 @@ const SEASON = { from: "2026-08-01", to: "2027-07-31" };
 
 const CALL_UPS = {
   selected: { selectedPlayerIds: ["player-1"], rosterSnapshot: { "player-1": "available" } },
+  selectedWithoutReply: { selectedPlayerIds: ["player-1"], rosterSnapshot: { "player-1": "none" } },
   omitted: { selectedPlayerIds: ["other"], rosterSnapshot: { "player-1": "available" } },
   unavailable: { selectedPlayerIds: ["other"], rosterSnapshot: { "player-1": "unavailable" } },
   noReply: { selectedPlayerIds: ["other"], rosterSnapshot: { "player-1": "none" } },
@@ -34,6 +35,14 @@ test("counts each kind of outcome", () => {
     unavailableCount: 1,
     noReplyCount: 1,
     omissionCount: 1,
+  });
+});
+
+test("counts a call-up without a reply as both", () => {
+  expect(computeFromOutcomes(["selectedWithoutReply"])).toMatchObject({
+    calledUpCount: 1,
+    notCalledCount: 0,
+    noReplyCount: 1,
   });
 });
 

@@ -2,7 +2,7 @@ import { isPublished, sortByKickoff } from "../matches";
 import type { CallUp, Match, Player, PublishedMatch, Team } from "../schemas";
 import { comparePlayers, isActivePlayer } from "../teams";
 import { getLocalDate } from "../time";
-import type { DateRange } from "./season";
+import { type DateRange, isInRange } from "./date-range";
 
 export interface PlayerRotation {
   player: Player;
@@ -23,10 +23,9 @@ export function getPublishedMatches(
   matches: readonly Match[],
   range: DateRange,
 ): PublishedMatch[] {
-  const matchesInRange = matches.filter((match) => {
-    const date = getLocalDate(match.startsAt);
-    return match.teamId === team.id && range.from <= date && date <= range.to;
-  });
+  const matchesInRange = matches.filter(
+    (match) => match.teamId === team.id && isInRange(getLocalDate(match.startsAt), range),
+  );
   return sortByKickoff(matchesInRange.filter(isPublished));
 }
 
