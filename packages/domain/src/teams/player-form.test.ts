@@ -1,5 +1,5 @@
 import { buildPlayer, buildPlayers } from "../../test/factories";
-import { createPlayerFormSchema } from "./player-form";
+import { createPlayerFormSchema, findTeammateByShirtNumber } from "./player-form";
 
 function parsePlayerForm(overrides, teammates = []) {
   const input = { displayName: "Noah B.", shirtNumber: "1", position: "", active: true };
@@ -49,4 +49,18 @@ test("accepts the label of an archived teammate", () => {
 
 test("rejects a 101st active player", () => {
   expect(getErrorKeys(parsePlayerForm({}, buildPlayers(100)))).toEqual(["rosterFull"]);
+});
+
+test.each([
+  ["00", "zero"],
+  ["", undefined],
+  ["5", undefined],
+])("finds only an active teammate for the shirt number input %p", (input, expectedId) => {
+  const teammates = [
+    buildPlayer({ id: "zero", shirtNumber: 0 }),
+    buildPlayer({ id: "unnumbered", shirtNumber: undefined }),
+    buildPlayer({ id: "archived", shirtNumber: 5, archived: true }),
+  ];
+
+  expect(findTeammateByShirtNumber(input, teammates)?.id).toBe(expectedId);
 });

@@ -31,7 +31,12 @@ export function toTeamFormInput(team?: Team): TeamFormInput {
   };
 }
 
+function foldTeamName(name: string): string {
+  // The iOS keyboard types a curly apostrophe, and the Android keyboard a straight one.
+  return foldText(normalizeLine(name)).replaceAll("’", "'");
+}
+
 /** Ignores letter case, accents and extra white space. */
 export function isSameTeamName(left: string, right: string): boolean {
-  return foldText(normalizeLine(left)) === foldText(normalizeLine(right));
+  return foldTeamName(left) === foldTeamName(right);
 }
