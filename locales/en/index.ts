@@ -4,6 +4,7 @@ export { default as history } from "./history.json";
 export { default as imports } from "./imports.json";
 export { default as matches } from "./matches.json";
 export { default as messages } from "./messages.json";
+export { default as native } from "./native.json";
 export { default as polls } from "./polls.json";
 export { default as settings } from "./settings.json";
 export { default as storage } from "./storage.json";
