@@ -11,3 +11,8 @@ dialog {
   white-space: pre-wrap;
   overflow-wrap: anywhere;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on, and a phone does not. */
+div:has(+ input[role="switch"]) {
+  background-color: #fff !important;
+}

@@ -12,8 +12,8 @@ import { SCREEN_MARGIN } from "../theme/sizes";
 const MESSAGE_DURATION_MS = 3000;
 const ACTION_DURATION_MS = 7000;
 
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 88;
+/** Clears a screen's footer, and the tab bar with a floating button above it. */
+const BOTTOM_OFFSET = 140;
 
 interface Toast {
   message: string;
