@@ -31,6 +31,29 @@ describe("nativeLocation", () => {
     expect(await nativeLocation.isPermissionDenied()).toBe(Platform.OS === "android");
   });
 
+  it("does not read an expired one-time grant as a denial", async () => {
+    Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+    await nativeLocation.requestPermission();
+    Location.getForegroundPermissionsAsync.mockResolvedValue({
+      status: Platform.select({ ios: "undetermined", android: "denied" }),
+      canAskAgain: true,
+    });
+
+    expect(await nativeLocation.isPermissionDenied()).toBe(false);
+  });
+
+  it("reports a denial after the first refused prompt", async () => {
+    Location.hasServicesEnabledAsync.mockResolvedValue(true);
+    Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+    await nativeLocation.requestPermission();
+    Location.getForegroundPermissionsAsync.mockResolvedValue({
+      status: "denied",
+      canAskAgain: Platform.OS === "android",
+    });
+
+    expect(await nativeLocation.isPermissionDenied()).toBe(true);
+  });
+
   it("returns the answer to the foreground prompt", async () => {
     Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
 

@@ -3,16 +3,22 @@ import { Platform } from "react-native";
 
 import type { LocationAdapter } from "../geo-types";
 
+let wasLastRequestRefused = false;
+
 export const nativeLocation: LocationAdapter = {
   async isPermissionDenied() {
-    const { status } = await Location.getForegroundPermissionsAsync();
+    const { status, canAskAgain } = await Location.getForegroundPermissionsAsync();
     if (status !== Location.PermissionStatus.DENIED) return false;
     // iOS reports "denied" for every app while Location Services are off.
-    return Platform.OS !== "ios" || Location.hasServicesEnabledAsync();
+    if (Platform.OS === "ios") return Location.hasServicesEnabledAsync();
+    // Android also reports "denied" after an "Only this time" grant has expired.
+    return !canAskAgain || wasLastRequestRefused;
   },
 
   async requestPermission() {
-    return (await Location.requestForegroundPermissionsAsync()).granted;
+    const { granted } = await Location.requestForegroundPermissionsAsync();
+    wasLastRequestRefused = !granted;
+    return granted;
   },
 
   hasServicesEnabled: () => Location.hasServicesEnabledAsync(),
