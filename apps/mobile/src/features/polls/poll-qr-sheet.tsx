@@ -2,7 +2,8 @@ import { Button, Sheet, Text, YStack } from "@squadsheet/ui";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
+import { SvgXml } from "react-native-svg";
+import { renderSVG } from "uqr";
 
 interface PollQrSheetProps {
   pollLink: string;
@@ -17,7 +18,7 @@ export function PollQrSheet({ pollLink, onClose }: PollQrSheetProps): ReactEleme
       {/* Black on white in both themes, because some scanners cannot read an inverted code. */}
       <YStack alignSelf="center" padding={24} borderRadius="$card" backgroundColor="white">
         <View accessible role="img" aria-label={t("link.qrImage")}>
-          <QRCode value={pollLink} size={220} />
+          <SvgXml xml={renderSVG(pollLink, { ecc: "M", border: 0 })} width={220} height={220} />
         </View>
       </YStack>
       <Button label={t("common:actions.done")} variant="outlined" onPress={onClose} />
