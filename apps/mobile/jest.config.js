@@ -1,3 +1,6 @@
+// The test data is in Europe/Madrid, so a result that depends on the process's zone fails.
+process.env.TZ = "America/Los_Angeles";
+
 const ES_MODULE_PACKAGES = [
   "react-native",
   "@react-native",

@@ -4,9 +4,9 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ChartNoAxesColumn from "lucide-react-native/icons/chart-no-axes-column";
 import Settings from "lucide-react-native/icons/settings";
 import Users from "lucide-react-native/icons/users";
-import type { ReactElement } from "react";
+import { type ReactElement, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
 const TAB_BAR_HEIGHT = 56;
 const HEADER_HEIGHT = 56;
@@ -18,12 +18,20 @@ const TABS = [
   { routeName: "settings", titleKey: "tabs.settings", icon: Settings },
 ] as const;
 
+/** The tab bar covers the bottom safe area, so a tab's content must not clear it again. */
+function TabInsetsProvider({ children }: { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const tabInsets = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+  return <SafeAreaInsetsContext value={tabInsets}>{children}</SafeAreaInsetsContext>;
+}
+
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
   return (
     <Tabs
+      screenLayout={({ children }) => <TabInsetsProvider>{children}</TabInsetsProvider>}
       screenOptions={{
         headerShadowVisible: false,
         headerStyle: { height: HEADER_HEIGHT + insets.top },

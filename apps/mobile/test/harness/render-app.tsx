@@ -18,7 +18,7 @@ type RenderOptions = Parameters<typeof buildAppData>[0] & {
   now?: Date;
   adapters?: Partial<TestAdapters>;
   server?: FakePollServer;
-  /** Replaces the client of `server`, for a test against the real server. */
+  /** Replaces the client of `server`, for a test against the real server under real timers. */
   pollClient?: PollClient;
 };
 
@@ -48,7 +48,8 @@ export async function renderApp(options: RenderOptions = {}) {
       </AppProviders>
     ),
   });
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  if (options.pollClient) jest.useRealTimers();
+  else await act(() => jest.advanceTimersByTimeAsync(0));
 
   return {
     ...adapters,
@@ -56,7 +57,13 @@ export async function renderApp(options: RenderOptions = {}) {
     /** Quits the app, then starts it at `restartUrl` on the same storage and server. */
     restart(restartUrl = url) {
       screen.unmount();
-      return renderApp({ url: restartUrl, now: new Date(), adapters, server, pollClient });
+      return renderApp({
+        url: restartUrl,
+        now: new Date(),
+        adapters,
+        server,
+        pollClient: options.pollClient,
+      });
     },
   };
 }

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from "react";
 import { FloatingButton } from "../buttons/floating-button";
 import type { Action } from "../buttons/text-button";
 import { SCREEN_MARGIN } from "../theme/sizes";
-import { ScreenFrame, ScreenScrollView } from "./screen-frame";
+import { ScreenFrame, ScreenScrollView, useBottomPadding } from "./screen-frame";
 
 const FLOATING_BUTTON_INSET = 88;
 
@@ -31,6 +31,7 @@ export function ListScreen<Item>({
   floatingAction,
   ...listProps
 }: ListScreenProps<Item>): ReactElement {
+  const bottomPadding = useBottomPadding(footer);
   return (
     <ScreenFrame footer={footer}>
       <FlashList
@@ -40,7 +41,7 @@ export function ListScreen<Item>({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{
           paddingHorizontal: SCREEN_MARGIN,
-          paddingBottom: floatingAction ? FLOATING_BUTTON_INSET : SCREEN_MARGIN,
+          paddingBottom: floatingAction ? FLOATING_BUTTON_INSET : bottomPadding,
         }}
         ListHeaderComponent={
           <YStack gap={12} paddingTop={4}>

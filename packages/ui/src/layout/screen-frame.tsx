@@ -49,6 +49,12 @@ export function ScreenFrame({ footer, children }: ScreenFrameProps): ReactElemen
   );
 }
 
+/** Returns the space below a screen's scrolling content. A footer clears the safe area itself. */
+export function useBottomPadding(footer: ReactNode): number {
+  const insets = useSafeAreaInsets();
+  return SCREEN_MARGIN + (footer ? 0 : insets.bottom);
+}
+
 /** Keeps the focused field above the keyboard and the footer of the enclosing `ScreenFrame`. */
 export function ScreenScrollView(
   props: ScrollViewProps & { ref?: Ref<KeyboardAwareScrollViewRef> },

@@ -7,9 +7,9 @@ import UserX from "lucide-react-native/icons/user-x";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 
 import { useAppActions } from "../../store";
+import { useOpenLink } from "../venues/use-open-link";
 import type { Publication } from "./publication";
 
 interface PublishSheetProps {
@@ -26,6 +26,7 @@ export function MapLinkSheet({
 }: PublishSheetProps): ReactElement {
   const { t } = useTranslation("callUps");
   const { saveVenue } = useAppActions();
+  const openLink = useOpenLink();
 
   function confirmLink(): void {
     saveVenue({ ...venue, isLinkConfirmed: true });
@@ -43,7 +44,7 @@ export function MapLinkSheet({
       <Button
         label={t("unconfirmedLink.check")}
         icon={ExternalLink}
-        onPress={() => Linking.openURL(buildMapLink(venue))}
+        onPress={() => openLink(buildMapLink(venue))}
       />
       <Button label={t("unconfirmedLink.confirm")} variant="outlined" onPress={confirmLink} />
     </MessageSheet>

@@ -25,7 +25,6 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import Share from "lucide-react-native/icons/share";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 
 import { MatchCard } from "../matches/match-card";
 import { NoteCard } from "../matches/note-card";
@@ -33,6 +32,7 @@ import type { MatchOverview, MatchProps } from "../matches/use-match";
 import { AnswerBadge } from "../polls/answer-badge";
 import { OpenLinkBanner } from "../polls/poll-banners";
 import { usePollField } from "../polls/use-poll-field";
+import { useOpenLink } from "../venues/use-open-link";
 import { useShareNotice } from "./use-share-notice";
 
 function DetailTile({ label, value }: { label: string; value: string }): ReactElement {
@@ -57,6 +57,7 @@ interface PublishedMatchViewProps extends MatchProps<MatchOverview> {
 
 function CallUpDetails({ match, team, callUp }: PublishedMatchViewProps): ReactElement {
   const { t } = useTranslation("callUps");
+  const openLink = useOpenLink();
   const { venue } = callUp;
   return (
     <>
@@ -78,7 +79,7 @@ function CallUpDetails({ match, team, callUp }: PublishedMatchViewProps): ReactE
               {t("published.openMap")}
             </Text>
           }
-          onPress={() => Linking.openURL(buildMapLink(venue))}
+          onPress={() => openLink(buildMapLink(venue))}
         />
       </RowGroup>
       <NoteCard title={t("fields.note")} note={callUp.note} />

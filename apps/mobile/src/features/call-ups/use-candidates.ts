@@ -1,6 +1,5 @@
 import {
   type Answer,
-  ANSWERS,
   compareSelectionPriority,
   computeRotation,
   getEffectiveAnswer,
@@ -14,6 +13,8 @@ import { useState } from "react";
 
 import { useAppStoreApi } from "../../store";
 import type { MatchProps } from "../matches/use-match";
+
+const SECTION_ORDER: Answer[] = ["available", "none", "unavailable"];
 
 interface Candidates {
   /** The season of each active player. */
@@ -30,7 +31,7 @@ export function useCandidates({ match, team }: MatchProps): Candidates {
     const rotations = computeRotation(team, Object.values(matches), season)
       .filter(({ player }) => isActivePlayer(player))
       .sort(compareSelectionPriority);
-    const sections = ANSWERS.map(
+    const sections = SECTION_ORDER.map(
       (answer) =>
         [
           answer,

@@ -16,13 +16,13 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ScreenHeader } from "../../navigation/screen-header";
-import { useAppStore } from "../../store";
 import { useActiveTeams } from "../teams/use-teams";
 import { MatchListEmptyState } from "./match-list-empty-state";
 import { MatchRow } from "./match-row";
 import { PollingMatchCard } from "./polling-match-card";
 import { TeamFilter } from "./team-filter";
 import { useCurrentTime } from "./use-current-time";
+import { useMatchesWhileFocused } from "./use-matches-while-focused";
 
 function MatchListItem({ item }: { item: SectionListItem<MatchGroup, Match> }): ReactElement {
   const { t } = useTranslation("matches");
@@ -48,7 +48,7 @@ function openFixtureImport(teamId: string): void {
 export function MatchListScreen(): ReactElement {
   const { t } = useTranslation("matches");
   const teams = useActiveTeams();
-  const matches = useAppStore((state) => state.matches);
+  const matches = useMatchesWhileFocused();
   const now = useCurrentTime();
   const [filterTeamId, setFilterTeamId] = useState<string>();
   const [isChoosingImportTeam, setIsChoosingImportTeam] = useState(false);
