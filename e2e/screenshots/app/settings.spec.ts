@@ -1,4 +1,4 @@
-import { readFile } from "node:fs/promises";
+import { readFile, writeFile } from "node:fs/promises";
 
 import type { TFunction } from "i18next";
 
@@ -13,6 +13,15 @@ async function downloadBackup(app: AppPreview, t: TFunction) {
     name: download.suggestedFilename(),
     text: await readFile(await download.path(), "utf8"),
   };
+}
+
+/** Picks by path, because Playwright refuses a buffer over 50 MB. */
+async function pickOversizedFile(app: AppPreview, t: TFunction) {
+  const filePath = test.info().outputPath("oversized.json");
+  await writeFile(filePath, Buffer.alloc(51 * 1024 ** 2));
+  const chooser = app.page.waitForEvent("filechooser");
+  await app.pressButton(t("settings:import.chooseAnother"));
+  await (await chooser).setFiles(filePath);
 }
 
 test("preferences", async ({ app, t }) => {
@@ -54,6 +63,8 @@ test("backup", async ({ app, t }) => {
     await app.pickFile(t("settings:import.chooseAnother"), name, content);
     await app.captureScreen(`settings-import-${cause}`);
   }
+  await pickOversizedFile(app, t);
+  await app.captureScreen("settings-import-too-large");
   await app.pickFile(t("settings:import.chooseAnother"), name, text);
   await app.captureScreen("settings-import-replace");
   await app.closeSheet();

@@ -1,16 +1,21 @@
-import type { AppPreview } from "./app-preview";
+import type { Locator } from "@playwright/test";
+
 import { test } from "./test";
 
-/** Drags the row of the player with shirt number 3 to the left. */
-async function swipePlayerRow(app: AppPreview) {
-  const row = app.getControl("button", /^3\s?\D/);
+/** Swipes by touch, because a mouse drag ends in a click. Returns the swipe's start point. */
+async function swipeLeft(row: Locator) {
   await row.hover();
   const box = await row.boundingBox();
-  if (!box) throw new Error("The row of shirt number 3 has no bounding box");
-  await app.page.mouse.down();
-  await app.page.mouse.move(box.x + 10, box.y + box.height / 2, { steps: 10 });
-  await app.page.mouse.up();
-  return box;
+  if (!box) throw new Error("row has no bounding box");
+  const start = { x: box.x + box.width - 30, y: box.y + box.height / 2 };
+  const session = await row.page().context().newCDPSession(row.page());
+  await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [start] });
+  for (const distance of [20, 40, 80, 120, 160]) {
+    const touchPoints = [{ ...start, x: start.x - distance }];
+    await session.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints });
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  return start;
 }
 
 test("first team", async ({ app, t }) => {
@@ -45,12 +50,14 @@ test("roster", async ({ app, t }) => {
   await app.pressButton(/Under 12/);
   await app.captureScreen("teams-editor");
   await app.scrollBy(200);
-  const rowBox = await swipePlayerRow(app);
+  const { x, y } = await swipeLeft(app.getControl("button", /^2\s?\D/));
   await app.captureScreen("teams-editor-swipe");
-  await app.page.mouse.click(rowBox.x + rowBox.width - 30, rowBox.y + rowBox.height / 2);
+  await app.page.mouse.click(x, y);
   await app.scrollBy(5000);
   await app.captureScreen("teams-editor-undo");
+  await app.getControl("button", t("common:actions.undo")).waitFor({ state: "detached" });
   await app.fillField(t("teams:team.category"), "Under 13");
+  await app.scrollBy(-5000);
   await app.captureScreen("teams-editor-unsaved");
 });
 

@@ -27,7 +27,7 @@ export function createPlayerFormSchema(teammates: readonly Player[]): typeof pla
 }
 
 /** Returns an empty form when `player` is omitted. */
-export function toPlayerFormInput(player?: Partial<Player>): PlayerFormInput {
+export function toPlayerFormInput(player?: Player): PlayerFormInput {
   return {
     displayName: player?.displayName ?? "",
     shirtNumber: String(player?.shirtNumber ?? ""),

@@ -16,17 +16,18 @@ interface ShirtProps {
 
 export function Shirt({ number, isMuted }: ShirtProps): ReactElement {
   const colors = useThemeColors();
-  const fill = isMuted ? colors.textMuted : colors.shirt;
+  const fill = isMuted ? colors.surfaceMuted : colors.shirt;
+  const stroke = isMuted ? colors.borderStrong : colors.shirt;
   return (
     <View width={38} height={38} alignItems="center" justifyContent="center" paddingTop={4}>
       <Svg aria-hidden width={38} height={38} viewBox="0 0 40 40" style={StyleSheet.absoluteFill}>
-        <Path d={SHIRT_PATH} fill={fill} stroke={fill} strokeLinejoin="round" />
+        <Path d={SHIRT_PATH} fill={fill} stroke={stroke} strokeLinejoin="round" />
       </Svg>
       <Text
         position="relative"
         variant="badge"
         fontFamily="$heading"
-        color={isMuted ? "$surface" : "$onBrandSurface"}
+        color={isMuted ? "$textMuted" : "$onBrandSurface"}
         maxFontSizeMultiplier={1.2}
       >
         {number}

@@ -1,4 +1,4 @@
-import { BrandCard, IconTile, ListRow, Screen, Text } from "@squadsheet/ui";
+import { BrandCard, IconTile, ListRow, Screen, Text, YStack } from "@squadsheet/ui";
 import type { LucideIcon } from "lucide-react-native";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Eye from "lucide-react-native/icons/eye";
@@ -44,28 +44,30 @@ export function PrivacyScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t("privacy.title")} />
-      <BrandCard>
-        <IconTile icon={ShieldCheck} tone="onBrand" isRound />
-        <Text role="heading" variant="heading" color="$onBrandSurface">
-          {t("privacy.headline")}
-        </Text>
-        <Text color="$onBrandSurfaceMuted">{t("privacy.summary")}</Text>
-      </BrandCard>
-      <SettingsSection title={t("privacy.sections.uploaded")} footnote={t("privacy.localNote")}>
-        <PrivacyRow itemKey="match" />
-        <PrivacyRow itemKey="players" />
-        <PrivacyRow itemKey="secret" />
-      </SettingsSection>
-      <SettingsSection title={t("privacy.sections.server")}>
-        <PrivacyRow itemKey="visibility" />
-        <PrivacyRow itemKey="retention" />
-        <PrivacyRow itemKey="address" />
-      </SettingsSection>
-      <SettingsSection title={t("privacy.sections.shared")}>
-        <PrivacyRow itemKey="messages" />
-        <PrivacyRow itemKey="location" />
-      </SettingsSection>
-      <DataCredits />
+      <YStack>
+        <BrandCard>
+          <IconTile icon={ShieldCheck} tone="onBrand" isRound />
+          <Text role="heading" variant="heading" color="$onBrandSurface">
+            {t("privacy.headline")}
+          </Text>
+          <Text color="$onBrandSurfaceMuted">{t("privacy.summary")}</Text>
+        </BrandCard>
+        <SettingsSection title={t("privacy.sections.uploaded")} footnote={t("privacy.localNote")}>
+          <PrivacyRow itemKey="match" />
+          <PrivacyRow itemKey="players" />
+          <PrivacyRow itemKey="secret" />
+        </SettingsSection>
+        <SettingsSection title={t("privacy.sections.server")}>
+          <PrivacyRow itemKey="visibility" />
+          <PrivacyRow itemKey="retention" />
+          <PrivacyRow itemKey="address" />
+        </SettingsSection>
+        <SettingsSection title={t("privacy.sections.shared")}>
+          <PrivacyRow itemKey="messages" />
+          <PrivacyRow itemKey="location" />
+        </SettingsSection>
+        <DataCredits />
+      </YStack>
     </Screen>
   );
 }

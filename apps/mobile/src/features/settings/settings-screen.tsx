@@ -1,4 +1,4 @@
-import { ListRow, RowGroup, Screen, Text } from "@squadsheet/ui";
+import { ListRow, RowGroup, Screen, Text, YStack } from "@squadsheet/ui";
 import Constants from "expo-constants";
 import { router } from "expo-router";
 import Globe from "lucide-react-native/icons/globe";
@@ -20,27 +20,29 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation("settings");
   return (
     <Screen>
-      <RowGroup>
-        <LanguageRow settingKey="interfaceLanguage" icon={Globe} />
-      </RowGroup>
-      <SettingsSection title={t("sections.messages")}>
-        <LanguageRow settingKey="messageLanguage" icon={Languages} />
-        <MessageFormatRow />
-      </SettingsSection>
-      <SettingsSection title={t("sections.season")}>
-        <SeasonStartRow />
-        <ReminderRow />
-      </SettingsSection>
-      <SettingsSection title={t("sections.data")} footnote={t("export.hint")}>
-        <ExportBackupRow />
-        <ImportBackupRow />
-        <ListRow
-          icon={ShieldCheck}
-          title={t("privacy.title")}
-          hasChevron
-          onPress={() => router.navigate("/settings/privacy")}
-        />
-      </SettingsSection>
+      <YStack>
+        <RowGroup>
+          <LanguageRow settingKey="interfaceLanguage" icon={Globe} />
+        </RowGroup>
+        <SettingsSection title={t("sections.messages")}>
+          <LanguageRow settingKey="messageLanguage" icon={Languages} />
+          <MessageFormatRow />
+        </SettingsSection>
+        <SettingsSection title={t("sections.season")}>
+          <SeasonStartRow />
+          <ReminderRow />
+        </SettingsSection>
+        <SettingsSection title={t("sections.data")} footnote={t("export.hint")}>
+          <ExportBackupRow />
+          <ImportBackupRow />
+          <ListRow
+            icon={ShieldCheck}
+            title={t("privacy.title")}
+            hasChevron
+            onPress={() => router.navigate("/settings/privacy")}
+          />
+        </SettingsSection>
+      </YStack>
       <RowGroup>
         <DeleteAllDataRow />
       </RowGroup>

@@ -10,8 +10,7 @@ interface SettingsSectionProps {
 
 export function SettingsSection({ title, footnote, children }: SettingsSectionProps): ReactElement {
   return (
-    // The margin cancels the screen's gap, because `SectionHeader` has its own.
-    <YStack marginTop={-12}>
+    <YStack>
       <SectionHeader title={title} />
       <RowGroup>{children}</RowGroup>
       {footnote !== undefined && (

@@ -1,32 +1,27 @@
 import type { AppData } from "@squadsheet/domain";
-import { Banner, useShowToast } from "@squadsheet/ui";
+import { useShowToast } from "@squadsheet/ui";
 import Download from "lucide-react-native/icons/download";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getInterfaceLanguage } from "../../../i18n/languages";
-import { useAppActions, useAppStore } from "../../../store";
+import { useAppActions, useAppStoreApi } from "../../../store";
 import { BackupContents } from "./backup-contents";
 import { ReplacementSheet } from "./replacement-sheet";
 
-export interface PickedBackup {
-  fileName: string;
+interface BackupPreviewSheetProps {
   data: AppData;
+  onClose: () => void;
 }
 
-export function BackupPreviewSheet({
-  fileName,
-  data,
-  onClose,
-}: PickedBackup & { onClose: () => void }): ReactElement {
+export function BackupPreviewSheet({ data, onClose }: BackupPreviewSheetProps): ReactElement {
   const { t } = useTranslation("settings");
   const { replaceData } = useAppActions();
   const showToast = useShowToast();
-  const hasStoredRecords = useAppStore(
-    ({ teams, venues, unreadableRecordCount }) =>
-      Object.keys(teams).length + Object.keys(venues).length + unreadableRecordCount > 0,
-  );
+  // Read once, so that the imported records do not change the sheet while it closes.
+  const [{ teams, venues, unreadableRecordCount }] = useState(useAppStoreApi().getState);
+  const hasStoredRecords =
+    Object.keys(teams).length + Object.keys(venues).length + unreadableRecordCount > 0;
 
   async function importBackup(): Promise<void> {
     await replaceData(data);
@@ -37,7 +32,7 @@ export function BackupPreviewSheet({
     <ReplacementSheet
       icon={Download}
       title={t("import.title")}
-      message={fileName}
+      message={hasStoredRecords ? t("import.replaceMessage") : t("import.message")}
       confirmLabel={hasStoredRecords ? t("import.confirmReplace") : t("import.confirm")}
       failureTitle={t("import.writeFailed")}
       isDestructive={hasStoredRecords}
@@ -45,14 +40,6 @@ export function BackupPreviewSheet({
       onClose={onClose}
     >
       <BackupContents data={data} />
-      {hasStoredRecords && (
-        <Banner
-          tone="warning"
-          icon={TriangleAlert}
-          title={t("import.replaceTitle")}
-          message={t("import.replaceMessage")}
-        />
-      )}
     </ReplacementSheet>
   );
 }

@@ -46,9 +46,10 @@ export function ReplacementSheet({
       tone={isDestructive ? "danger" : "primary"}
       onClose={cancelReplacement}
     >
-      {children}
-      {isError && (
+      {isError ? (
         <Banner tone="danger" icon={SaveOff} title={failureTitle} message={t("writeFailedHint")} />
+      ) : (
+        children
       )}
       <Button
         label={confirmLabel}

@@ -1,11 +1,11 @@
-import { assertBackupSize, BackupError, parseBackup } from "@squadsheet/domain";
+import { type AppData, assertBackupSize, BackupError, parseBackup } from "@squadsheet/domain";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { useAdapters } from "../../../adapters/context";
 import type { FilesAdapter } from "../../../adapters/types";
 import { BackupFailureSheet } from "./backup-failure-sheet";
-import { BackupPreviewSheet, type PickedBackup } from "./backup-preview-sheet";
+import { BackupPreviewSheet } from "./backup-preview-sheet";
 
 interface BackupImport {
   /** Opens the file picker. Nothing is stored before the coach confirms in `importSheet`. */
@@ -15,11 +15,11 @@ interface BackupImport {
   importSheet: ReactNode;
 }
 
-async function pickBackup(files: FilesAdapter): Promise<PickedBackup | null> {
+async function pickBackup(files: FilesAdapter): Promise<AppData | null> {
   const file = await files.pickFile();
   if (!file) return null;
   assertBackupSize(file.byteCount);
-  return { fileName: file.name, data: parseBackup(await file.readBytes()) };
+  return parseBackup(await file.readBytes());
 }
 
 export function useBackupImport(): BackupImport {
@@ -43,7 +43,7 @@ export function useBackupImport(): BackupImport {
       onClose={reset}
     />
   ) : (
-    backup && <BackupPreviewSheet {...backup} onClose={reset} />
+    backup && <BackupPreviewSheet data={backup} onClose={reset} />
   );
 
   return { startImport, isReadingFile: isPending, importSheet };

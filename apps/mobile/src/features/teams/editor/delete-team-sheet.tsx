@@ -1,6 +1,5 @@
 import { isSameTeamName, type Team } from "@squadsheet/domain";
-import { Button, MessageSheet, TextField } from "@squadsheet/ui";
-import Trash from "lucide-react-native/icons/trash";
+import { Button, Sheet, Text, TextField } from "@squadsheet/ui";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -12,22 +11,18 @@ interface DeleteTeamSheetProps {
   onClose: () => void;
 }
 
+/** Not a `MessageSheet`, whose icon would push the field below the keyboard on a small phone. */
 export function DeleteTeamSheet({ team, onConfirm, onClose }: DeleteTeamSheetProps): ReactElement {
   const { t } = useTranslation(["teams", "common"]);
   const matchCount = useTeamMatches(team.id).length;
   const [typedName, setTypedName] = useState("");
   return (
-    <MessageSheet
-      icon={Trash}
-      tone="danger"
-      title={t("deleteTeam.title", { name: team.name })}
-      message={
-        matchCount === 0
+    <Sheet title={t("deleteTeam.title", { name: team.name })} onClose={onClose}>
+      <Text color="$textMuted">
+        {matchCount === 0
           ? t("deleteTeam.message")
-          : t("deleteTeam.messageWithMatches", { count: matchCount })
-      }
-      onClose={onClose}
-    >
+          : t("deleteTeam.messageWithMatches", { count: matchCount })}
+      </Text>
       <TextField
         label={t("deleteTeam.nameLabel")}
         value={typedName}
@@ -43,6 +38,6 @@ export function DeleteTeamSheet({ team, onConfirm, onClose }: DeleteTeamSheetPro
         onPress={onConfirm}
       />
       <Button label={t("common:actions.cancel")} variant="outlined" onPress={onClose} />
-    </MessageSheet>
+    </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import { type Team, type TeamFormValues, toTeamFormInput } from "@squadsheet/domain";
-import { Banner, Button, ListScreen, SectionHeader, Text, useShowToast } from "@squadsheet/ui";
+import { Banner, Button, ListScreen, Text, useShowToast } from "@squadsheet/ui";
 import { router } from "expo-router";
 import Archive from "lucide-react-native/icons/archive";
 import type { ReactElement } from "react";
@@ -55,7 +55,6 @@ function TeamEditor({ team }: { team: Team }): ReactElement {
       )}
       {!hasPlayers && <EmptyRosterCard teamId={team.id} />}
       {!team.archived && <FixtureImportPrompt teamId={team.id} />}
-      {!hasPlayers && <SectionHeader title={t("team.details")} />}
       <TeamFields form={form} teamId={team.id} />
       {hasPlayers && <RosterActions team={team} />}
     </>
@@ -71,7 +70,7 @@ function TeamEditor({ team }: { team: Team }): ReactElement {
         renderItem={({ item }) => <RosterListItem teamId={team.id} item={item} />}
         listHeader={listHeader}
         listFooter={
-          hasPlayers && (
+          team.players.some((player) => !player.archived) && (
             <Text variant="caption" textAlign="center">
               {t("roster.swipeHint")}
             </Text>

@@ -1,5 +1,15 @@
 import { findNextMatch, getLocalDate, type Team } from "@squadsheet/domain";
-import { Card, Icon, IconLabel, IconTile, Text, Touchable, XStack, YStack } from "@squadsheet/ui";
+import {
+  Card,
+  Icon,
+  IconLabel,
+  IconTile,
+  Text,
+  Touchable,
+  useIsNarrowLayout,
+  XStack,
+  YStack,
+} from "@squadsheet/ui";
 import { router } from "expo-router";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
@@ -27,13 +37,14 @@ function NextMatchLabel({ teamId }: { teamId: string }): ReactElement {
 
 export function TeamCard({ team }: { team: Team }): ReactElement {
   const summary = useTeamSummary(team);
+  const isNarrow = useIsNarrowLayout();
   return (
     <Touchable onPress={() => router.navigate(`/teams/${team.id}`)}>
       <Card paddingBottom={12}>
         <XStack alignItems="center" gap={12}>
-          <IconTile icon={Shield} tone="brand" />
+          <IconTile icon={Shield} tone="brand" size={isNarrow ? 40 : 48} />
           <YStack flex={1}>
-            <Text variant="heading">{team.name}</Text>
+            <Text variant={isNarrow ? "button" : "heading"}>{team.name}</Text>
             <Text variant="caption">{summary}</Text>
           </YStack>
           <Icon icon={ChevronRight} size={18} />

@@ -4,7 +4,9 @@ import {
   ListScreen,
   PitchIllustration,
   Screen,
+  Spinner,
   TextButton,
+  XStack,
   YStack,
 } from "@squadsheet/ui";
 import { router } from "expo-router";
@@ -20,7 +22,7 @@ import { TeamCard } from "./team-card";
 export function TeamListScreen(): ReactElement {
   const { t } = useTranslation("teams");
   const teams = useTeams();
-  const { startImport, importSheet } = useBackupImport();
+  const { startImport, isReadingFile, importSheet } = useBackupImport();
   const newTeamAction = { label: t("list.newTeam"), onPress: () => router.navigate("/teams/new") };
   return (
     <>
@@ -32,7 +34,10 @@ export function TeamListScreen(): ReactElement {
             message={t("list.emptyMessage")}
           >
             <Button {...newTeamAction} icon={Plus} />
-            <TextButton label={t("list.restoreBackup")} onPress={startImport} />
+            <XStack justifyContent="center" gap={8}>
+              {isReadingFile && <Spinner />}
+              <TextButton label={t("list.restoreBackup")} onPress={startImport} />
+            </XStack>
           </EmptyState>
         </Screen>
       ) : (

@@ -6,7 +6,15 @@ import {
   type Team,
   toPlayerFormInput,
 } from "@squadsheet/domain";
-import { Button, IconLabel, Screen, useAnnouncement, XStack, YStack } from "@squadsheet/ui";
+import {
+  Button,
+  IconLabel,
+  Screen,
+  useAnnouncement,
+  useIsNarrowLayout,
+  XStack,
+  YStack,
+} from "@squadsheet/ui";
 import { router } from "expo-router";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { type ReactElement, useState } from "react";
@@ -36,6 +44,7 @@ function NewPlayerForm({ team }: { team: Team }): ReactElement {
   const { t } = useTranslation(["teams", "common"]);
   const { crypto } = useAdapters();
   const { savePlayers } = useAppActions();
+  const isNarrow = useIsNarrowLayout();
   // One id until the form is cleared, so that a double tap saves one player.
   const [playerId, setPlayerId] = useState(crypto.createUuid);
   const [lastAddedPlayer, setLastAddedPlayer] = useState<Player>();
@@ -82,11 +91,12 @@ function NewPlayerForm({ team }: { team: Team }): ReactElement {
           <Button
             label={t("player.saveAndAddAnother")}
             variant="tonal"
+            isCompact={isNarrow}
             isFlexible
             onPress={saveAndAddAnother}
           />
         </YStack>
-        <Button {...closeAction} />
+        <Button {...closeAction} isCompact={isNarrow} />
       </XStack>
     </>
   );
