@@ -16,9 +16,9 @@ const OUTCOME_STYLES = {
 export function OutcomeCounters({ rotation }: { rotation: PlayerRotation }): ReactElement {
   const { t } = useTranslation("history");
   return (
-    <XStack flexWrap="wrap" gap={8}>
+    <XStack flexWrap="wrap" margin={-4}>
       {Object.values(OUTCOME_STYLES).map(({ column, tone }) => (
-        <YStack key={column} flexGrow={1} minWidth="46%" maxWidth="100%">
+        <YStack key={column} flexGrow={1} minWidth="50%" maxWidth="100%" padding={4}>
           <CounterTile count={rotation[column]} label={t(`columns.${column}`)} tone={tone} />
         </YStack>
       ))}

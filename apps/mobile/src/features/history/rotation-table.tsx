@@ -1,11 +1,21 @@
 import { type PlayerRotation, ROTATION_COUNT_COLUMNS } from "@squadsheet/domain";
-import { IconLabel, ListScreen, RowFrame, useIsNarrowLayout, XStack } from "@squadsheet/ui";
+import {
+  IconLabel,
+  RowFrame,
+  SCREEN_MARGIN,
+  useIsNarrowLayout,
+  XStack,
+  YStack,
+} from "@squadsheet/ui";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
 
 import { COLUMN_ICONS } from "./rotation-columns";
 import { ColumnHeaders, SortMenu, type SortProps } from "./rotation-header";
 import { RotationRow } from "./rotation-row";
+
+const HEADER_CHILD_INDEX = 1;
 
 function RotationLegend(): ReactElement {
   const { t } = useTranslation("history");
@@ -35,28 +45,29 @@ export function RotationTable({
 }: RotationTableProps): ReactElement {
   const isNarrow = useIsNarrowLayout();
   return (
-    <ListScreen
-      data={rotations}
-      keyExtractor={({ player }) => player.id}
-      renderItem={({ item, index }) => (
-        <RowFrame isFirst={false} isLast={index === rotations.length - 1}>
+    <ScrollView
+      stickyHeaderIndices={isNarrow ? [] : [HEADER_CHILD_INDEX]}
+      contentContainerStyle={{ padding: SCREEN_MARGIN, paddingTop: 4 }}
+    >
+      <YStack gap={8} paddingBottom={12}>
+        {filterBar}
+        {!isNarrow && <RotationLegend />}
+      </YStack>
+      <YStack backgroundColor="$background">
+        <RowFrame isFirst isLast={false}>
+          {isNarrow ? <SortMenu {...sortProps} /> : <ColumnHeaders {...sortProps} />}
+        </RowFrame>
+      </YStack>
+      {rotations.map((rotation, index) => (
+        <RowFrame key={rotation.player.id} isFirst={false} isLast={index === rotations.length - 1}>
           <RotationRow
-            rotation={item}
+            rotation={rotation}
             isStacked={isNarrow}
-            onPress={() => onPlayerPress(item.player.id)}
+            onPress={() => onPlayerPress(rotation.player.id)}
           />
         </RowFrame>
-      )}
-      listHeader={
-        <>
-          {filterBar}
-          {!isNarrow && <RotationLegend />}
-          <RowFrame isFirst isLast={false}>
-            {isNarrow ? <SortMenu {...sortProps} /> : <ColumnHeaders {...sortProps} />}
-          </RowFrame>
-        </>
-      }
-      listFooter={notes}
-    />
+      ))}
+      {notes}
+    </ScrollView>
   );
 }

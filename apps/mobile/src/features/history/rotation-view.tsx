@@ -27,7 +27,7 @@ function RotationNotes({ matches }: { matches: readonly PublishedMatch[] }): Rea
   const now = useCurrentTime();
   const upcomingCount = matches.filter((match) => isUpcoming(match, now)).length;
   return (
-    <YStack gap={8} paddingHorizontal={4}>
+    <YStack gap={8} paddingHorizontal={4} paddingTop={12}>
       {upcomingCount > 0 && (
         <Text variant="caption">{t("rotation.upcoming", { count: upcomingCount })}</Text>
       )}
