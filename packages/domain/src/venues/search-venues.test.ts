@@ -86,7 +86,7 @@ describe.each([
     expect(searchNames("park", rows, { lat: -17, lng: 179.9 })).toEqual(["Park B", "Park A"]);
   });
 
-  it("lists the nearest venues for an empty query", () => {
+  it("orders by distance for an empty query", () => {
     expect(searchNames(" ", [buildRow("Far", "", MADRID), buildRow("Near")], LEEDS)).toEqual([
       "Near",
       "Far",
@@ -111,6 +111,12 @@ describe("searchVenues", () => {
     ).toEqual([]);
   });
 
+  it("suggests the three nearest listed venues for an empty query", () => {
+    const rows = [50, 51, 52, 53].map((lat) => buildRow(`Park ${lat}`, "", { lat, lng: 0 }));
+
+    expect(searchListedNames("", rows, LEEDS)).toEqual(["Park 53", "Park 52", "Park 51"]);
+  });
+
   it("suggests no listed venue without a query or an origin", () => {
     expect(searchListedNames("", [buildRow("Anfield")])).toEqual([]);
   });
@@ -124,6 +130,7 @@ describe("searchVenues", () => {
 
     fc.assert(
       fc.property(textArbitrary, textsArbitrary, (query, texts) => {
+        fc.pre(query.trim() !== "");
         const rows = texts.map(([name, address], index) =>
           buildRow(name, address, { lat: ((index * 37) % 83) / 2, lng: 0 }),
         );

@@ -6,6 +6,9 @@ import { type ListedVenue, readListedVenue, type VenueIndex } from "./venue-inde
 
 const MAX_LISTED_RESULT_COUNT = 20;
 
+/** Most pitches are in no list, so an empty query leaves "Add a venue" in view. */
+const MAX_NEARBY_RESULT_COUNT = 3;
+
 interface VenueSearchOptions {
   savedVenues: Venue[];
   /** Undefined while the bundled list is loading. */
@@ -73,9 +76,11 @@ export function searchVenues(
     query,
     origin,
   );
-  if (!index || (query.wordMatchers.length === 0 && !origin)) return { saved, listed: [] };
+  const isQueryEmpty = query.wordMatchers.length === 0;
+  if (!index || (isQueryEmpty && !origin)) return { saved, listed: [] };
 
-  const listed = searchIndex(index, query, origin, MAX_LISTED_RESULT_COUNT)
+  const limit = isQueryEmpty ? MAX_NEARBY_RESULT_COUNT : MAX_LISTED_RESULT_COUNT;
+  const listed = searchIndex(index, query, origin, limit)
     .map((rowIndex) => readListedVenue(index, rowIndex))
     .filter((listedVenue) => !saved.some((savedVenue) => isSavedCopy(savedVenue, listedVenue)));
   return { saved, listed };

@@ -95,7 +95,7 @@ describe("VenueField", () => {
   it("can be cleared", async () => {
     await openPicker(HOME_TEAM_OPTIONS);
 
-    await pressButton("No venue");
+    await pressButton("Clear choice");
 
     expect(await screen.findByRole("button", { name: "Venue, Choose a venue" })).toBeOnTheScreen();
   });
