@@ -19,6 +19,7 @@ const STARTUP_TIMEOUT_MS = 60_000;
 
 interface TestServerOptions {
   corsOrigins?: string[];
+  isRateLimitEnabled?: boolean;
   port?: number;
 }
 
@@ -32,7 +33,7 @@ export interface TestServer {
   dispose: () => Promise<void>;
 }
 
-/** Runs the real server on loopback, with a new database and no rate limits. */
+/** Runs the real server on loopback, with a new database and by default no rate limits. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const port = options.port ?? (await findFreePort());
   const url = `http://${HOST}:${port}`;
@@ -44,7 +45,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     databaseUrl,
     publicUrl: url,
     corsOrigins: options.corsOrigins ?? [],
-    isRateLimitEnabled: false,
+    isRateLimitEnabled: options.isRateLimitEnabled ?? false,
     isReloadEnabled: false,
   });
   let serverProcess: ChildProcess | undefined;

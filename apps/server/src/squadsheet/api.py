@@ -6,7 +6,7 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 from starlette.types import Lifespan
 
-from squadsheet.errors import register_error_handlers
+from squadsheet.error_handlers import register_error_handlers
 from squadsheet.health import router as health_router
 from squadsheet.polls.router import router as polls_router
 
@@ -18,6 +18,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         lifespan=lifespan,
         # The documentation pages would load scripts from a third party.
         openapi_url=None,
+        # Spans and log records would contain full poll ids.
+        telemetry={"tracing": False, "logs": False, "metrics": False},
         redirect_slashes=False,
         separate_input_output_schemas=False,
         generate_unique_id_function=lambda route: to_camel(route.name),

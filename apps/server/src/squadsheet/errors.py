@@ -1,12 +1,10 @@
-"""Typed errors, their HTTP responses and their OpenAPI descriptions."""
+"""Typed errors and their OpenAPI descriptions."""
 
 from collections.abc import Mapping
 from http import HTTPStatus
+from types import MappingProxyType
 from typing import Any, ClassVar, Literal
 
-from fastapi import FastAPI, Request, Response
-from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse, PlainTextResponse
 from pydantic import BaseModel
 
 ErrorCode = Literal[
@@ -22,8 +20,6 @@ ErrorCode = Literal[
 ]
 ResponseDescriptions = dict[int | str, dict[str, Any]]
 
-MAX_REPORTED_VALIDATION_ERRORS = 10
-
 
 class ErrorResponse(BaseModel):
     """A stable `code` for programs and a `detail` for developers."""
@@ -38,14 +34,10 @@ class ApiError(Exception):
     status_code: ClassVar[HTTPStatus]
     code: ClassVar[ErrorCode]
     description: ClassVar[str]
-    headers: Mapping[str, str] | None = None
+    headers: Mapping[str, str] = MappingProxyType({})
 
     def __init__(self, detail: str | None = None) -> None:
         super().__init__(detail or self.description)
-
-    def build_response(self) -> Response:
-        body = ErrorResponse(code=self.code, detail=str(self))
-        return JSONResponse(body.model_dump(), self.status_code, self.headers)
 
 
 class InvalidInputError(ApiError):
@@ -63,28 +55,3 @@ def describe_errors(*error_types: type[ApiError]) -> ResponseDescriptions:
         status_code: {"model": ErrorResponse, "description": " ".join(sentences)}
         for status_code, sentences in descriptions.items()
     }
-
-
-def register_error_handlers(app: FastAPI) -> None:
-    @app.exception_handler(ApiError)
-    async def handle_api_error(_request: Request, error: ApiError) -> Response:
-        return error.build_response()
-
-    # FastAPI's own handler echoes the input, which fails on NaN and on lone surrogates.
-    @app.exception_handler(RequestValidationError)
-    async def handle_invalid_body(_request: Request, error: RequestValidationError) -> Response:
-        detail = "; ".join(
-            f"{'.'.join(map(str, item['loc']))}: {item['msg']}"
-            for item in error.errors()[:MAX_REPORTED_VALIDATION_ERRORS]
-        )
-        return InvalidInputError(detail).build_response()
-
-    # FastAPI raises 400 for a body with invalid UTF-8 or excessive nesting.
-    @app.exception_handler(HTTPStatus.BAD_REQUEST)
-    async def handle_unparsable_body(_request: Request, _error: Exception) -> Response:
-        return InvalidInputError().build_response()
-
-    # A chunked body gets the response that Starlette sends for an excessive Content-Length.
-    @app.exception_handler(HTTPStatus.REQUEST_ENTITY_TOO_LARGE)
-    async def handle_oversized_body(_request: Request, _error: Exception) -> Response:
-        return PlainTextResponse("Content Too Large", HTTPStatus.REQUEST_ENTITY_TOO_LARGE)

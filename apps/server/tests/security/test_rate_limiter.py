@@ -3,6 +3,7 @@ import pytest
 from websockets.exceptions import InvalidStatus
 
 from harness.server import run_server
+from squadsheet.family_page.static_files import STATIC_PATH
 from tests.factories import build_join_request, build_poll_upload, build_vote
 
 
@@ -34,16 +35,26 @@ def test_allows_600_other_requests_a_minute(limited_client, poll_id):
     assert 1 <= int(response.headers["Retry-After"]) <= 60
 
 
+def test_asks_a_family_to_wait_on_the_page(limited_client, poll_id):
+    send_requests(limited_client, "GET", "/polls/unknown", 600)
+
+    response = limited_client.get(f"/p/{poll_id}")
+
+    assert (response.status_code, "Retry-After" in response.headers) == (429, True)
+    assert "<h1>Too many visits from this network</h1>" in response.text
+
+
 def test_accepts_votes_after_the_poll_limit_is_reached(limited_client, poll_id):
     assert send_requests(limited_client, "POST", "/polls", 101) == {422, 429}
 
     assert limited_client.post(f"/polls/{poll_id}/votes", json=build_vote()).status_code == 200
 
 
-def test_exempts_the_health_check(limited_client):
+@pytest.mark.parametrize("path", ["/health", f"{STATIC_PATH}/page.css"], ids=["health", "static"])
+def test_exempts_the_health_check_and_static_files(limited_client, path):
     assert send_requests(limited_client, "GET", "/polls/unknown", 601) == {404, 429}
 
-    assert limited_client.get("/health").status_code == 200
+    assert limited_client.get(path).status_code == 200
 
 
 def test_counts_nothing_when_disabled(client):

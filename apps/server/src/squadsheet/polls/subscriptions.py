@@ -18,18 +18,19 @@ def register_join_handler(
     async def join_room(socket_id: str, payload: object = None, *_: object) -> dict[str, bool]:
         scope = socket_server.get_environ(socket_id)["asgi.scope"]
         try:
-            await rate_limiter.count_request(scope, REQUEST_LIMIT)
+            await rate_limiter.enforce_limit(scope, REQUEST_LIMIT)
             request = JoinRequest.model_validate(payload)
             await service.authorize_owner(request.poll_id, request.owner_secret)
         except (ApiError, ValidationError):
             return {"ok": False}
 
-        room = get_room_name(request.poll_id)
-        # Socket.IO also puts each socket in a room named after its id.
-        other_rooms = set(socket_server.rooms(socket_id)) - {socket_id, room}
-        if len(other_rooms) >= MAX_ROOMS_PER_SOCKET:
+        # `socket_server.rooms` would scan the rooms of every socket.
+        session = await socket_server.get_session(socket_id)
+        poll_ids = {*session.get("poll_ids", ()), request.poll_id}
+        if len(poll_ids) > MAX_ROOMS_PER_SOCKET:
             return {"ok": False}
-        await socket_server.enter_room(socket_id, room)
+        await socket_server.save_session(socket_id, {"poll_ids": poll_ids})
+        await socket_server.enter_room(socket_id, get_room_name(request.poll_id))
         return {"ok": True}
 
     socket_server.on("join", join_room)
