@@ -44,7 +44,7 @@ export function buildServerCommand(options: ServerOptions): Command {
       "--factory",
       `--host=${options.host}`,
       `--port=${options.port}`,
-      "--ws=websockets-sansio",
+      "--ws-max-size=4096",
       "--ws-per-message-deflate=false",
       ...(options.isReloadEnabled ? ["--reload", "--reload-dir=src"] : []),
     ],

@@ -43,6 +43,11 @@ def test_disconnects_after_an_oversized_message(socket):
         socket.join_room("a" * 1024)
 
 
+def test_refuses_to_buffer_an_oversized_frame(socket):
+    with pytest.raises(ConnectionClosed, match="message too big"):
+        socket.join_room("a" * 4096)
+
+
 def test_accepts_the_public_url_as_origin(worker, connect_socket, poll_id):
     socket = connect_socket(worker.base_url, headers={"Origin": str(worker.base_url)})
 
