@@ -59,11 +59,11 @@ def query_database(database_url):
 def create_poll(client):
     """Create a poll that `OWNER_HEADERS` owns, and return its id. Overrides are camelCase."""
 
-    def create(**overrides):
+    def post_poll(**overrides):
         response = client.post("/polls", json=build_poll_upload(**overrides))
         return response.raise_for_status().json()["id"]
 
-    return create
+    return post_poll
 
 
 @pytest.fixture
@@ -73,11 +73,11 @@ def poll_id(create_poll):
 
 @pytest.fixture
 def cast_vote(client):
-    def cast(poll_id, player_key="mateo", answer="available"):
+    def post_vote(poll_id, player_key="mateo", answer="available"):
         response = client.post(f"/polls/{poll_id}/votes", json=build_vote(player_key, answer))
         return response.raise_for_status().json()
 
-    return cast
+    return post_vote
 
 
 @pytest.fixture

@@ -27,7 +27,7 @@ class TcpProxy(socketserver.ThreadingTCPServer):
         """Close every connection, and each new one at once."""
         self._is_accepting = False
         for client_socket in self._client_sockets:
-            _shut_down(client_socket)
+            _shut_down_socket(client_socket)
 
     def stall(self):
         """Keep connections open without forwarding their data."""
@@ -42,20 +42,22 @@ class TcpProxy(socketserver.ThreadingTCPServer):
         if not self._is_accepting:
             return
         with socket.create_connection(self._target_address) as target_socket:
-            thread = threading.Thread(target=self._forward, args=(target_socket, client_socket))
+            thread = threading.Thread(
+                target=self._forward_data, args=(target_socket, client_socket)
+            )
             thread.start()
-            self._forward(client_socket, target_socket)
+            self._forward_data(client_socket, target_socket)
             thread.join()
 
-    def _forward(self, source, destination):
+    def _forward_data(self, source, destination):
         with suppress(OSError):
             while data := source.recv(65536):
                 self._is_forwarding.wait()
                 destination.sendall(data)
-        _shut_down(destination)
+        _shut_down_socket(destination)
 
 
-def _shut_down(connection):
+def _shut_down_socket(connection):
     with suppress(OSError):
         connection.shutdown(socket.SHUT_RDWR)
 

@@ -49,6 +49,8 @@ class Database:
         # Autocommit saves the BEGIN and COMMIT round trips of single-statement operations.
         self._engine = create_engine(settings, isolation_level="AUTOCOMMIT")
         event.listen(self._engine.sync_engine, "checkout", _reject_closed_connection)
+        # The pool's own queue is not FIFO: under load, new requests starve the waiting ones.
+        self._checkout_semaphore = asyncio.Semaphore(POOL_SIZE)
 
     @asynccontextmanager
     async def connect(self) -> AsyncIterator[AsyncConnection]:
@@ -57,6 +59,7 @@ class Database:
         try:
             async with (
                 asyncio.timeout(OPERATION_TIMEOUT_SECONDS),
+                self._checkout_semaphore,
                 self._engine.connect() as connection,
             ):
                 yield connection

@@ -1,5 +1,6 @@
 """The application factory: `uvicorn squadsheet.main:create_app --factory`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -19,11 +20,16 @@ from squadsheet.security.middleware import register_middleware
 from squadsheet.security.rate_limiter import RateLimiter
 from squadsheet.settings import Settings
 
+# The objects of concurrent requests exceed Python's default of 700 allocations, so the collector
+# would keep scanning live objects.
+GARBAGE_COLLECTION_THRESHOLD = 20_000
+
 
 def create_app(settings: Settings | None = None) -> FastAPI:
     """Assemble the server. `settings` defaults to the environment's."""
     settings = settings or Settings()
     configure_logging()
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
 
     database = Database(settings)
     rate_limiter = RateLimiter(settings)

@@ -6,6 +6,7 @@ import asyncpg
 import pytest
 from sqlalchemy.exc import DBAPIError
 
+from squadsheet.database import DatabaseUnavailableError
 from squadsheet.polls.schemas import PollDetails, VoteCast, VoteWithdrawal
 from tests.factories import build_poll_details, build_vote, build_withdrawal
 
@@ -21,7 +22,7 @@ async def run_blocked(database_url, poll_id):
     connection = await asyncpg.connect(database_url)
     is_blocking = "SELECT true FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
 
-    async def run(operation, query):
+    async def run_operation(operation, query):
         async with connection.transaction():
             await connection.execute("SELECT FROM polls WHERE id = $1 FOR NO KEY UPDATE", poll_id)
             task = asyncio.create_task(operation)
@@ -30,7 +31,7 @@ async def run_blocked(database_url, poll_id):
             await connection.execute(query, poll_id)
         return await task
 
-    yield run
+    yield run_operation
     await connection.close()
 
 
@@ -58,6 +59,18 @@ async def test_close_returns_the_vote_that_it_waited_for(repository, poll_id, ru
     votes = await run_blocked(repository.close_poll(poll_id), insert_vote)
 
     assert [(vote.player_key, vote.answer) for vote in votes] == [("ada", "available")]
+
+
+async def test_reports_an_outage_when_the_connection_ends_during_a_vote(
+    repository, poll_id, run_blocked
+):
+    terminate_blocked_connection = """
+        SELECT pg_terminate_backend(pid) FROM pg_locks, polls
+        WHERE polls.id = $1 AND NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))
+    """
+
+    with pytest.raises(DatabaseUnavailableError):
+        await run_blocked(repository.upsert_vote(poll_id, VOTE), terminate_blocked_connection)
 
 
 async def test_rolls_back_an_update_whose_last_statement_fails(repository, poll_id):

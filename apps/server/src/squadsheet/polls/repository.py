@@ -43,7 +43,7 @@ class PollRepository:
             starts_at=row.starts_at.astimezone(timezone(timedelta(minutes=row.utc_offset_minutes))),
             opponent=row.opponent,
             team_name=row.team_name,
-            players=[PollPlayer(key=key, label=label) for key, label in players],
+            players=[{"key": key, "label": label} for key, label in players],
             closed=row.closed,
         )
 
