@@ -26,6 +26,8 @@ async def migrate_database() -> None:
         await engine.dispose()
 
 
-logging.basicConfig(format="%(message)s")
-logging.getLogger("alembic.runtime.migration").setLevel(logging.INFO)
+# Only the command line reports progress.
+if context.config.cmd_opts:
+    logging.basicConfig(format="%(message)s")
+    logging.getLogger("alembic.runtime.migration").setLevel(logging.INFO)
 asyncio.run(migrate_database())
