@@ -1,7 +1,7 @@
 import { computeDistanceKm, type Coordinates, needsLinkConfirmation } from "@squadsheet/domain";
-import { Icon, IconButton, ListRow, Text, XStack, YStack } from "@squadsheet/ui";
+import { IconButton, ListRow, Text, XStack, YStack } from "@squadsheet/ui";
 import { router } from "expo-router";
-import Check from "lucide-react-native/icons/check";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Pencil from "lucide-react-native/icons/pencil";
 import Star from "lucide-react-native/icons/star";
@@ -27,6 +27,7 @@ export function VenueRow({
   const { origin } = selection;
   const isSelected = selection.isSelected(option);
   const isSaved = isSavedVenue(option);
+  const unselectedIcon = isSaved ? Star : MapPin;
   return (
     <XStack
       alignItems="center"
@@ -37,7 +38,7 @@ export function VenueRow({
         <ListRow
           role="radio"
           aria-checked={isSelected}
-          icon={isSaved ? Star : MapPin}
+          icon={isSelected ? CircleCheck : unselectedIcon}
           title={option.name}
           subtitle={
             <>
@@ -51,11 +52,9 @@ export function VenueRow({
           }
           detail={
             !isSaved &&
-            !isSelected &&
             origin &&
             t("picker.distance", { distance: roundDistanceKm(origin, option.coordinates) })
           }
-          trailing={isSelected && <Icon icon={Check} color="primaryText" />}
           tone={isSelected ? "primary" : undefined}
           isHighlighted={isSelected}
           onPress={() => selection.selectOption(option)}
