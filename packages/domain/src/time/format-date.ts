@@ -12,6 +12,7 @@ import type { Language } from "../schemas";
 const DEFAULT_PATTERNS = {
   long: "EEEE d MMMM",
   short: "EEE d MMM",
+  shortWithYear: "EEE d MMM yyyy",
   dayMonth: "d MMMM",
   dayMonthYear: "d MMM yyyy",
   monthYear: "LLLL yyyy",
@@ -31,6 +32,7 @@ const GERMAN_PATTERNS = {
   ...DEFAULT_PATTERNS,
   long: "EEEE, d. MMMM",
   short: "EEE, d. MMM",
+  shortWithYear: "EEE, d. MMM yyyy",
   dayMonth: "d. MMMM",
   dayMonthYear: "d. MMM yyyy",
 };

@@ -60,7 +60,7 @@ describe("match list", () => {
 describe("match screen", () => {
   test.each([
     ["2027-03-28T10:00:00+02:00", "Sun 28 Mar, 10:00"],
-    ["2027-10-31T10:00:00+01:00", "Sun 31 Oct, 10:00"],
+    ["2027-10-31T10:00:00+01:00", "31 Oct 2027, 10:00"],
   ])("shows %s in the match's zone on a device in another zone", async (startsAt, expected) => {
     await renderApp({ url: "/matches/match-1", teams, matches: [buildMatch({ startsAt })] });
 
