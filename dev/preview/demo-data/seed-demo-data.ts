@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getActivePlayers, setCoachReply, type Team } from "@squadsheet/domain";
 import { type AppStore, createAppStore } from "@squadsheet/mobile/src/store";
+import { recordVotes } from "@squadsheet/mobile/src/sync/poll-responses";
 import { createSyncEngine } from "@squadsheet/mobile/src/sync/sync-engine";
 import type { PollClient } from "@squadsheet/poll-client";
 import { QueryClient } from "@tanstack/react-query";
@@ -32,7 +33,7 @@ async function startDemoPoll(store: AppStore, client: PollClient, team: Team): P
       answer: UNAVAILABLE_PLAYER_IDS.includes(id) ? "unavailable" : "available",
     });
   });
-  await Promise.all(votes);
+  recordVotes(store, poll.id, await Promise.all(votes));
 
   const coachReply = { answer: "available", updatedAt: new Date().toISOString() } as const;
   store

@@ -6,6 +6,8 @@ type Role = Parameters<Page["getByRole"]>[0];
 
 /** Lists measure their rows, and sheets slide in, on the frames after a change. */
 const LAYOUT_DELAY_MS = 500;
+const MAX_SCROLL_DISTANCE = 100_000;
+const POLL_API_PATTERN = /:8000\/polls/;
 
 /** Drives the app in the browser preview. */
 export class AppPreview {
@@ -17,7 +19,11 @@ export class AppPreview {
   /** Loads `route` with new demo data. CONTRIBUTING.md lists the `options`. */
   async openRoute(route: string, options: Record<string, string> = {}): Promise<void> {
     await this.page.goto(`${route}?${new URLSearchParams({ data: this.dataSet, ...options })}`);
-    await this.page.getByRole("heading").first().waitFor({ timeout: 60_000 });
+    await this.page
+      .getByRole("heading")
+      .filter({ visible: true })
+      .first()
+      .waitFor({ timeout: 60_000 });
   }
 
   /** Returns the last match of `name`, which belongs to the topmost screen or sheet. */
@@ -50,14 +56,48 @@ export class AppPreview {
     await this.page.getByRole("dialog").waitFor({ state: "detached" });
   }
 
+  async closeShareSheet(): Promise<void> {
+    await this.page.getByRole("dialog", { name: "Share sheet" }).press("Escape");
+  }
+
+  /** Picks `value` (`YYYY-MM-DD` or `HH:mm`) in the date or time field `label`. */
+  async pickDateTime(label: string, value: string): Promise<void> {
+    await this.pressButton(`${label},`);
+    await this.fillField(label, value);
+    await this.pressButton(/^OK$/);
+  }
+
+  async navigateBack(): Promise<void> {
+    await this.page.getByLabel(/back/i).last().click();
+  }
+
   async scrollBy(distance: number): Promise<void> {
     await this.page.mouse.move(160, 300);
     await this.page.mouse.wheel(0, distance);
   }
 
+  async scrollToEnd(): Promise<void> {
+    // A virtualized list knows its length only once its last rows are measured.
+    await this.scrollBy(MAX_SCROLL_DISTANCE);
+    await this.page.waitForTimeout(LAYOUT_DELAY_MS);
+    await this.scrollBy(MAX_SCROLL_DISTANCE);
+  }
+
   /** Fails every later request to the poll server. */
   async blockServer(): Promise<void> {
-    await this.page.route(/:8000\/polls/, (route) => route.abort());
+    await this.page.route(POLL_API_PATTERN, (route) => route.abort());
+  }
+
+  /** Leaves every later request to the poll server unanswered. */
+  async stallServer(): Promise<void> {
+    await this.page.route(POLL_API_PATTERN, () => undefined);
+  }
+
+  /** Answers every later change to a poll with status 422. */
+  async refuseRequests(): Promise<void> {
+    await this.page.route(POLL_API_PATTERN, (route, request) =>
+      request.method() === "GET" ? route.continue() : route.fulfill({ status: 422 }),
+    );
   }
 
   async captureScreen(name: string): Promise<void> {

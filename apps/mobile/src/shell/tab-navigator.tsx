@@ -34,6 +34,7 @@ export function TabNavigator(): ReactElement {
       screenLayout={({ children }) => <TabInsetsProvider>{children}</TabInsetsProvider>}
       screenOptions={{
         headerShadowVisible: false,
+        headerRightContainerStyle: { paddingRight: 6 },
         headerStyle: { height: HEADER_HEIGHT + insets.top },
         headerTitleAlign: "left",
         headerTitle: ({ children }) => (

@@ -32,7 +32,9 @@ export function MessageSheet({
       <Text role="heading" variant="heading">
         {title}
       </Text>
-      <Text color="$textMuted">{message}</Text>
+      <Text color="$textMuted" marginBottom={6}>
+        {message}
+      </Text>
       {children}
     </Sheet>
   );
