@@ -1,4 +1,5 @@
 import type { PublishedMatch, SeasonStart } from "../schemas";
+import { compareText } from "../text";
 import { addDaysToDate, getLocalDate, toDeviceDate } from "../time";
 import { type DateRange, isInRange } from "./date-range";
 
@@ -29,7 +30,7 @@ export function listSeasons(
     const isListed = seasons.some((season) => isInRange(date, season));
     if (!isListed) seasons.push(getSeasonRange(date, seasonStart));
   }
-  return seasons.sort((left, right) => right.from.localeCompare(left.from));
+  return seasons.sort((left, right) => compareText(right.from, left.from));
 }
 
 /** Returns `2026/27`, or `2027` for a season within one calendar year. */

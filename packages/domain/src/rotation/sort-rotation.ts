@@ -1,4 +1,5 @@
 import { comparePlayers } from "../teams";
+import { compareText } from "../text";
 import { getCallUpPercentage, type PlayerRotation } from "./compute-rotation";
 
 export const ROTATION_COUNT_COLUMNS = [
@@ -36,7 +37,7 @@ function compareRotations(
 ): number {
   const sign = direction === "ascending" ? 1 : -1;
   if (column === "player") {
-    return sign * left.player.displayName.localeCompare(right.player.displayName);
+    return sign * compareText(left.player.displayName, right.player.displayName);
   }
   if (column !== "percentage") return sign * (left[column] - right[column]);
 

@@ -1,5 +1,5 @@
 import { MAX_ACTIVE_PLAYER_COUNT, MAX_SHIRT_NUMBER, type Player, type Team } from "../schemas";
-import { foldText } from "../text";
+import { compareText, foldText } from "../text";
 
 type PlayerIdentity = Pick<Player, "displayName" | "shirtNumber">;
 
@@ -13,7 +13,7 @@ export function comparePlayers(left: PlayerIdentity, right: PlayerIdentity): num
   const missingNumberRank = MAX_SHIRT_NUMBER + 1;
   return (
     (left.shirtNumber ?? missingNumberRank) - (right.shirtNumber ?? missingNumberRank) ||
-    left.displayName.localeCompare(right.displayName)
+    compareText(left.displayName, right.displayName)
   );
 }
 

@@ -1,2 +1,3 @@
+export * from "./compare-text";
 export * from "./decode-utf8";
 export * from "./fold-text";

@@ -1,4 +1,5 @@
 import type { Coordinates, Venue } from "../schemas";
+import { compareText } from "../text";
 import { computeDistanceKm } from "./distance";
 import { searchIndex } from "./search-index";
 import { listSearchTerms, parseSearchQuery, type SearchQuery } from "./search-terms";
@@ -49,7 +50,7 @@ function searchSavedVenues(venues: Venue[], query: SearchQuery, origin?: Coordin
       (first, second) =>
         second.score - first.score ||
         first.distanceKm - second.distanceKm ||
-        first.venue.name.localeCompare(second.venue.name),
+        compareText(first.venue.name, second.venue.name),
     )
     .map(({ venue }) => venue);
 }
