@@ -6,6 +6,7 @@ function buildBundle(overrides = {}) {
   return {
     platform: "ios",
     modulePaths: ["/apps/mobile/index.tsx", "/packages/domain/src/polls/latest/index.ts"],
+    hasApiUrl: true,
     bytecodeByteCount: 7_500_000,
     ...overrides,
   };
@@ -30,6 +31,12 @@ describe("listBundleViolations", () => {
   ])("reports the module %s", (modulePath) => {
     expect(listBundleViolations(buildBundle({ modulePaths: [modulePath] }))).toEqual([
       `The ios bundle contains the development module ${modulePath}`,
+    ]);
+  });
+
+  it("reports a bundle that was built for another server", () => {
+    expect(listBundleViolations(buildBundle({ hasApiUrl: false }))).toEqual([
+      "The ios bundle does not contain the value of EXPO_PUBLIC_API_URL",
     ]);
   });
 

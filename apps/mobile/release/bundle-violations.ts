@@ -6,6 +6,8 @@ export interface Bundle {
   platform: string;
   /** The source map's `sources`, relative to the repository root. */
   modulePaths: string[];
+  /** Whether the bundle contains the current value of EXPO_PUBLIC_API_URL. */
+  hasApiUrl: boolean;
   /** Null for an export without Hermes bytecode. */
   bytecodeByteCount: number | null;
 }
@@ -18,6 +20,7 @@ function isDevelopmentModule(modulePath: string): boolean {
 export function listBundleViolations({
   platform,
   modulePaths,
+  hasApiUrl,
   bytecodeByteCount,
 }: Bundle): string[] {
   const violations = modulePaths
@@ -27,6 +30,7 @@ export function listBundleViolations({
   if (platform === "android" && hasNativeMap) {
     violations.push("contains react-native-maps, which is not linked on Android");
   }
+  if (!hasApiUrl) violations.push("does not contain the value of EXPO_PUBLIC_API_URL");
   if (bytecodeByteCount !== null && bytecodeByteCount > MAX_BYTECODE_BYTE_COUNT) {
     violations.push(
       `has ${bytecodeByteCount} bytes of bytecode, over the limit of ${MAX_BYTECODE_BYTE_COUNT}`,

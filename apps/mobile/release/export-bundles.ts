@@ -1,7 +1,8 @@
 import { spawnSync } from "node:child_process";
-import { readFileSync, statSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import path from "node:path";
 
+import { assertReleaseApiUrl } from "./assert-release-api-url";
 import { type Bundle, listBundleViolations } from "./bundle-violations";
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, "..");
@@ -35,13 +36,14 @@ function readOutputJson<Content>(relativePath: string): Content {
   return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), "utf8"));
 }
 
-function readBundle(platform: Platform): Bundle {
+function readBundle(platform: Platform, apiUrl: string): Bundle {
   const bundlePath = readOutputJson<ExportMetadata>("metadata.json").fileMetadata[platform].bundle;
-  const { size } = statSync(path.join(OUTPUT_DIRECTORY, bundlePath));
+  const content = readFileSync(path.join(OUTPUT_DIRECTORY, bundlePath));
   return {
     platform,
     modulePaths: readOutputJson<{ sources: string[] }>(`${bundlePath}.map`).sources,
-    bytecodeByteCount: HAS_HERMES_COMPILER ? size : null,
+    hasApiUrl: content.includes(apiUrl),
+    bytecodeByteCount: HAS_HERMES_COMPILER ? content.length : null,
   };
 }
 
@@ -53,8 +55,10 @@ function formatSummary({ platform, modulePaths, bytecodeByteCount }: Bundle): st
   return `${platform}: ${modulePaths.length} modules, Hermes bytecode ${bytecodeSize}`;
 }
 
+const { EXPO_PUBLIC_API_URL } = process.env;
+assertReleaseApiUrl(EXPO_PUBLIC_API_URL);
 runExpoExport();
-const bundles = PLATFORMS.map(readBundle);
+const bundles = PLATFORMS.map((platform) => readBundle(platform, EXPO_PUBLIC_API_URL));
 for (const bundle of bundles) console.log(formatSummary(bundle));
 for (const violation of bundles.flatMap(listBundleViolations)) {
   console.error(violation);
