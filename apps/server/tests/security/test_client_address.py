@@ -31,6 +31,13 @@ def test_uses_forwarded_addresses_from_the_configured_proxy(proxied_server):
     ],
 )
 def test_identifies_a_subscriber(peer, expected_address):
-    scope = {"client": peer, "headers": [(b"x-forwarded-for", b"203.0.113.9")]}
+    scope = {"client": peer, "server": ("203.0.113.9", 8000)}
 
     assert get_client_address(scope, is_proxy_configured=False) == expected_address
+
+
+@pytest.mark.parametrize("local_host", ["127.0.0.1", "127.0.1.1", "::1"])
+def test_counts_all_clients_of_an_unconfigured_local_proxy_together(local_host):
+    scope = {"client": ("192.0.2.1", 0), "server": (local_host, 8000)}
+
+    assert get_client_address(scope, is_proxy_configured=False) == "127.0.0.1"
