@@ -4,7 +4,7 @@ export const MAX_IMPORT_ROW_COUNT = 5000;
 /** A reason why the input is unreadable as a whole. */
 export type ImportFailure =
   | { code: "empty" | "tooLarge" | "tooManyRows" | "notUtf8" }
-  | { code: "invalidCalendar" | "calendarAsRoster" | "linkOnly" }
+  | { code: "invalidCalendar" | "calendarAsRoster" | "linkOnly" | "repeatedColumns" }
   | { code: "missingNameColumn" | "missingDateColumn" | "missingOpponentColumn" }
   | { code: "invalidQuotes"; lineNumber: number }
   | { code: "mixedDateOrder"; dayFirstText: string; monthFirstText: string };

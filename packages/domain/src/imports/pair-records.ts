@@ -1,6 +1,6 @@
 /**
  * Pairs each stored record with at most one imported record, and the reverse. `rules` run from
- * strictest to loosest, so that a loose match never takes the partner of an exact one.
+ * strictest to loosest, so that a loose match never claims a record that has an exact one.
  */
 export function pairRecords<Imported, Stored>(
   importedRecords: readonly Imported[],
@@ -21,18 +21,4 @@ export function pairRecords<Imported, Stored>(
     }
   }
   return pairs;
-}
-
-export function groupRecords<T>(
-  records: readonly T[],
-  getKey: (record: T) => string,
-): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
-  for (const record of records) {
-    const key = getKey(record);
-    const group = groups.get(key);
-    if (group) group.push(record);
-    else groups.set(key, [record]);
-  }
-  return groups;
 }

@@ -2,7 +2,7 @@ import { Button } from "@squadsheet/ui";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { ImportKind } from "./use-import-flow";
+import type { ImportKind } from "./import-kind";
 
 interface ConfirmButtonProps {
   kind: ImportKind;

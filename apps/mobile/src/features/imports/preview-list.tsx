@@ -14,7 +14,7 @@ import Info from "lucide-react-native/icons/info";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { ImportKind } from "./use-import-flow";
+import type { ImportKind } from "./import-kind";
 
 function SkippedRowView({ row: { text, reason, lineNumber } }: { row: SkippedRow }): ReactElement {
   const { t } = useTranslation("imports");
@@ -33,7 +33,7 @@ function SkippedRowView({ row: { text, reason, lineNumber } }: { row: SkippedRow
   );
 }
 
-/** A league's file has hundreds of other teams' rows, which must not bury the rest. */
+/** A league's file has hundreds of other teams' rows, so they go last. */
 function sortSkippedRows(rows: readonly SkippedRow[]): (SkippedRow & { key: string })[] {
   return rows
     .map((row, index) => ({ ...row, key: `skipped:${index}` }))
@@ -112,7 +112,16 @@ export function PreviewList<Row extends { index: number }>({
           {listHeader}
         </>
       }
-      footer={footer}
+      footer={
+        <>
+          {hasNewRows && skippedRows.length > 0 && (
+            <Text variant="caption" textAlign="center">
+              {t("skipped.summary", { count: skippedRows.length })}
+            </Text>
+          )}
+          {footer}
+        </>
+      }
     />
   );
 }

@@ -7,9 +7,10 @@ import FolderOpen from "lucide-react-native/icons/folder-open";
 import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 
+import type { ImportKind } from "./import-kind";
 import { StepHeading } from "./step-heading";
-import type { ImportKind } from "./use-import-flow";
 import type { ImportSource, SourceFailure } from "./use-import-source";
 
 const ICONS = { roster: Users, fixtures: CalendarArrowDown };
@@ -43,14 +44,19 @@ export function SourceStep({ kind, source, parseFailure }: SourceStepProps): Rea
   return (
     <Screen
       footer={
-        <Button
-          label={t("source.continue")}
-          isDisabled={source.editableText.trim() === ""}
-          onPress={source.submitText}
-        />
+        <>
+          {failure && <FailureBanner failure={failure} />}
+          <Button
+            label={t("source.continue")}
+            isDisabled={source.editableText.trim() === ""}
+            onPress={() => {
+              Keyboard.dismiss();
+              source.submitText();
+            }}
+          />
+        </>
       }
     >
-      {failure && <FailureBanner failure={failure} />}
       <Card>
         <StepHeading
           icon={ICONS[kind]}
@@ -83,6 +89,8 @@ export function SourceStep({ kind, source, parseFailure }: SourceStepProps): Rea
         hint={t(`${kind}.hint`)}
         value={source.editableText}
         onChangeText={source.editText}
+        // On a small phone, the banner and the keyboard together would cover the field.
+        onFocus={source.reopenSource}
         multiline
         numberOfLines={8}
         autoCorrect={false}

@@ -1,3 +1,4 @@
+import type { ImportFailure } from "@squadsheet/domain";
 import { IconButton, useShowToast } from "@squadsheet/ui";
 import { router } from "expo-router";
 import FilePen from "lucide-react-native/icons/file-pen";
@@ -6,9 +7,9 @@ import { useTranslation } from "react-i18next";
 
 import { ScreenHeader } from "../../navigation/screen-header";
 import { useDiscardGuard } from "../../navigation/use-discard-guard";
+import type { ImportKind } from "./import-kind";
+import { SourceStep } from "./source-step";
 import { type ImportSource, useImportSource } from "./use-import-source";
-
-export type ImportKind = "roster" | "fixtures";
 
 interface ImportFlow<Choices> {
   source: ImportSource;
@@ -16,8 +17,8 @@ interface ImportFlow<Choices> {
   updateChoices: (change: Partial<Choices>) => void;
   /** Calls `save` at most once, then closes the screen with `message` as a toast. */
   finishImport: (save: () => void, message: string) => void;
-  /** The header and the discard sheet. The screen must render this. */
-  navigationElements: ReactElement;
+  /** Renders the header and the discard sheet with `step`, or with the source step if there is none. */
+  renderScreen: (step: ReactElement | undefined, parseFailure?: ImportFailure) => ReactElement;
 }
 
 /** The state that both imports share, from the input text to the confirmation. */
@@ -44,20 +45,28 @@ export function useImportFlow<Choices>(
     else router.replace("/");
   }
 
-  const editButton = source.submittedText !== undefined && (
-    <IconButton icon={FilePen} label={t("source.edit")} onPress={source.reopenSource} />
-  );
+  function renderScreen(
+    step: ReactElement | undefined,
+    parseFailure?: ImportFailure,
+  ): ReactElement {
+    const editButton = step && (
+      <IconButton icon={FilePen} label={t("source.edit")} onPress={source.reopenSource} />
+    );
+    return (
+      <>
+        <ScreenHeader title={t(`${kind}.title`)} action={editButton} />
+        {step ?? <SourceStep kind={kind} source={source} parseFailure={parseFailure} />}
+        {discardSheet}
+      </>
+    );
+  }
+
   return {
     source,
     choices,
     updateChoices: (change) =>
       setEdits({ text: source.submittedText, choices: { ...choices, ...change } }),
     finishImport,
-    navigationElements: (
-      <>
-        <ScreenHeader title={t(`${kind}.title`)} action={editButton} />
-        {discardSheet}
-      </>
-    ),
+    renderScreen,
   };
 }

@@ -15,8 +15,9 @@ const MARKUP_LINES = /^(?:```\w*|"?sep=.?"?)$/gm;
 /** What WhatsApp puts before each of several copied messages: `[08/01, 18:45] Pat: `. */
 const MESSAGE_PREFIX = /^\[\d[\d\s/.,:apm-]{8,30}\] [^:]{1,40}: /i;
 
-const EMOJI =
-  /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\u200d|\ufe0f|\u20e3/gu;
+/** Emoji, arrows, shapes and check marks. */
+const PICTOGRAPHS =
+  /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|[\u2190-\u21ff\u25a0-\u27bf]|\u200d|\ufe0f|\u20e3/gu;
 
 export function decodeImportFile(bytes: Uint8Array): string {
   assertByteCount(bytes.length);
@@ -42,9 +43,11 @@ export function normalizeCell(text: string): string {
   return (isTooLong ? `${normalizeLine(cell.slice(0, MAX_CELL_LENGTH))}…` : cell).normalize("NFC");
 }
 
-/** Removes emoji and the bold and italic marks of chat apps. */
+/** Removes pictographs and the bold, italic and strikethrough marks of chat apps. */
 export function removeDecoration(text: string): string {
-  return normalizeLine(text.replace(EMOJI, "").replace(/[*_]/g, " "));
+  return normalizeLine(
+    text.replace("🔟", "10").replace("🆚", " vs ").replace(PICTOGRAPHS, "").replace(/[*_~]/g, " "),
+  );
 }
 
 export function isCalendar(text: string): boolean {

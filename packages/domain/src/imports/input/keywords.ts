@@ -13,6 +13,11 @@ export function defineKeywords(
   return new Map(keys.filter(Boolean).map((key, rank) => [key, rank]));
 }
 
+/** Ranks all of `preferred` before `others`. */
+export function mergeKeywords(preferred: Keywords, others: Keywords): Keywords {
+  return new Map([...preferred.keys(), ...others.keys()].map((key, rank) => [key, rank]));
+}
+
 /** Folds letter case, accents and compatibility forms such as full-width digits and `º`. */
 export function foldCell(text: string): string {
   return foldText(text.normalize("NFKC"));
@@ -29,6 +34,12 @@ export function toComparisonKey(text: string): string {
 
 export function isKeyword(text: string, keywords: Keywords): boolean {
   return keywords.has(toComparisonKey(text));
+}
+
+/** Looks for a keyword of one or two whole words at the start of `text`. */
+export function startsWithKeyword(text: string, keywords: Keywords): boolean {
+  const [firstWord = "", secondWord = ""] = text.split(" ", 2).map(toComparisonKey);
+  return keywords.has(firstWord) || keywords.has(firstWord + secondWord);
 }
 
 /** Looks for a keyword of one or two whole words anywhere in `text`. */

@@ -1,5 +1,6 @@
 import Papa from "papaparse";
 
+import { groupRecords } from "../group-records";
 import { assertRowCount, ImportError, MAX_IMPORT_ROW_COUNT } from "../import-error";
 import { type RowSource, type SkippedRow, skipRow } from "../skipped-row";
 import { hasContent, normalizeCell } from "./input-text";
@@ -64,12 +65,18 @@ function readCsvRows(text: string, delimiter: string, maxRowCount: number): CsvR
   return rows;
 }
 
-/** Returns the index of the key with the lowest rank in `keywords`. */
-function findColumnIndex(keys: string[], keywords: Keywords): number | undefined {
+/** Returns the index of the key with the lowest rank in `keywords`. Of equal keys, it prefers an unused one. */
+function findColumnIndex(
+  keys: string[],
+  keywords: Keywords,
+  usedIndexes: number[],
+): number | undefined {
   const [bestColumn] = keys
-    .map((key, index) => ({ index, rank: keywords.get(key) ?? -1 }))
-    .filter(({ rank }) => rank >= 0)
-    .sort((left, right) => left.rank - right.rank);
+    .flatMap((key, index) => {
+      const rank = keywords.get(key);
+      return rank === undefined ? [] : [{ index, rank, isUsed: usedIndexes.includes(index) }];
+    })
+    .sort((left, right) => left.rank - right.rank || Number(left.isUsed) - Number(right.isUsed));
   return bestColumn?.index;
 }
 
@@ -81,7 +88,10 @@ function findColumnIndexes<Field extends string>(
   const keysWithoutHints = cells.map((cell) => toComparisonKey(cell.replace(/[([].*/, "")));
   const columnIndexes = new Map<Field, number>();
   for (const [field, keywords] of columns) {
-    const index = findColumnIndex(keys, keywords) ?? findColumnIndex(keysWithoutHints, keywords);
+    const usedIndexes = [...columnIndexes.values()];
+    const index =
+      findColumnIndex(keys, keywords, usedIndexes) ??
+      findColumnIndex(keysWithoutHints, keywords, usedIndexes);
     if (index !== undefined) columnIndexes.set(field, index);
   }
   return columnIndexes;
@@ -135,6 +145,12 @@ function toTableRow<Field extends string>(row: CsvRow, layout: Layout<Field>): T
   };
 }
 
+/** "No, Name, No, Name" heads two tables, of which only the first would be read. */
+function hasRepeatedColumns(headerCells: string[]): boolean {
+  const groups = groupRecords(headerCells.filter(Boolean), toComparisonKey);
+  return [...groups.values()].every((group) => group.length > 1);
+}
+
 /** Reads delimited text by its header row. Returns undefined when it has none. */
 export function readTable<Field extends string>(
   text: string,
@@ -149,6 +165,7 @@ export function readTable<Field extends string>(
   const allRows = csvRows.map((row) => toTableRow(row, layout));
   const header = allRows[layout.headerIndex];
   if (!header) return undefined;
+  if (hasRepeatedColumns(header.cells)) throw new ImportError({ code: "repeatedColumns" });
 
   const rows = allRows
     .filter((row) => row !== header)

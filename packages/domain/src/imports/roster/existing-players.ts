@@ -1,6 +1,7 @@
 import type { Player } from "../../schemas";
+import { groupRecords } from "../group-records";
 import { splitWords } from "../input/keywords";
-import { groupRecords, pairRecords } from "../pair-records";
+import { pairRecords } from "../pair-records";
 import type { RosterEntry } from "./roster-entry";
 import { splitName } from "./short-names";
 
@@ -25,24 +26,24 @@ function toIdentity<T extends RosterEntry>(record: T): Identity<T> {
   };
 }
 
-function abbreviates(short: Identity, long: Identity): boolean {
+function isAbbreviationOf(short: Identity, long: Identity): boolean {
   return short.isAbbreviated && long.key.startsWith(short.key);
 }
 
 function haveCompatibleNames(left: Identity, right: Identity): boolean {
-  return left.key === right.key || abbreviates(left, right) || abbreviates(right, left);
+  return left.key === right.key || isAbbreviationOf(left, right) || isAbbreviationOf(right, left);
 }
 
-function lackNumber(left: Identity, right: Identity): boolean {
+function isEitherNumberMissing(left: Identity, right: Identity): boolean {
   return left.shirtNumber === undefined || right.shirtNumber === undefined;
 }
 
 const IDENTITY_RULES: ((entry: Identity, player: Identity) => boolean)[] = [
   (entry, player) => entry.key === player.key && entry.shirtNumber === player.shirtNumber,
   (entry, player) =>
-    entry.key === player.key && (lackNumber(entry, player) || !entry.isAbbreviated),
+    entry.key === player.key && (isEitherNumberMissing(entry, player) || !entry.isAbbreviated),
   (entry, player) => haveCompatibleNames(entry, player) && entry.shirtNumber === player.shirtNumber,
-  (entry, player) => haveCompatibleNames(entry, player) && lackNumber(entry, player),
+  (entry, player) => haveCompatibleNames(entry, player) && isEitherNumberMissing(entry, player),
 ];
 
 /** Returns, for each of `entries`, the player that it names. No player is returned twice. */
@@ -50,7 +51,7 @@ export function findExistingPlayers(
   entries: readonly RosterEntry[],
   players: readonly Player[],
 ): (Player | undefined)[] {
-  // "Mia Vi." gets the first choice of "Mia Vidal", before "Mia V.".
+  // Longest key first, so that "Mia Vidal" pairs with "Mia Vi." rather than "Mia V.".
   const playerIdentities = players
     .map(toIdentity)
     .sort((left, right) => right.key.length - left.key.length);

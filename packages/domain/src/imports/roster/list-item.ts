@@ -2,7 +2,7 @@ import { hasContent, hasLetter, removeDecoration } from "../input/input-text";
 import { isKeyword } from "../input/keywords";
 import { parseFullName, type PlayerName, removePersonalDetails } from "./player-name";
 import { hasStaffTitle, isStaffRole } from "./roster-entry";
-import { PLAYER_KEYWORDS, POSITION_KEYWORDS } from "./roster-keywords";
+import { PLAYER_KEYWORDS, POSITION_KEYWORDS, STAFF_KEYWORDS } from "./roster-keywords";
 
 /** One person in a list without a header row. */
 export interface ListItem {
@@ -17,21 +17,37 @@ export interface ListItem {
   isStaff: boolean;
 }
 
-const BULLET = /^(?:[-–—•·◦‣●○>] ?|\* )/;
+const BULLET = /^(?:[-–—•·◦‣●○>] ?|[*+] |[a-z]\) )/;
 const LEADING_NUMBER = /^(\d{1,4})(?:\.0\b|([.)º°])|\b)/;
 const MARKED_NUMBER = /(?:#|\bn[or]\.?|\bn\.?[º°]) ?(\d+)/gi;
 const TRAILING_NUMBER = / (\d{1,3})$/;
-/** May be a position ("GK", "defender"), which a capitalised word ("Keeper") may not. */
-const UNCAPITALIZED_LAST_WORD = / (?:[A-Z]{2,3}|\p{Ll}+)$/u;
+/** A capitalised word is a position or role only after a full name: "Tom Keeper" has neither. */
+const TRAILING_LABELS = [
+  /^(\S+ .+) (\S+ \S+)$/,
+  /^(\S+ .+) (\S+)$/,
+  /^(.+) ([A-Z]{2,3}|\p{Ll}+)$/u,
+];
 const PART_SEPARATOR = /[;,|:()[\]]| [-/] |^ ?-|[–—·]/;
+/** Bounds the work on a line. Later parts are other columns or remarks. */
+const MAX_PART_COUNT = 20;
+
+function splitTrailingLabel(part: string): string[] {
+  for (const pattern of TRAILING_LABELS) {
+    const [, name, label] = pattern.exec(part) ?? [];
+    if (name && label && (isPlayerLabel(label) || isKeyword(label, STAFF_KEYWORDS)))
+      return [name, label];
+  }
+  return [part];
+}
 
 function splitParts(text: string): string[] {
   return text
     .replace(MARKED_NUMBER, ";$1;")
-    .replace(UNCAPITALIZED_LAST_WORD, (word) => (isPlayerLabel(word) ? `;${word}` : word))
     .split(PART_SEPARATOR)
     .map((part) => part.trim())
-    .filter(hasContent);
+    .filter(hasContent)
+    .slice(0, MAX_PART_COUNT)
+    .flatMap((part) => (isPlayerLabel(part) ? [part] : splitTrailingLabel(part)));
 }
 
 export function isPlayerLabel(part: string): boolean {

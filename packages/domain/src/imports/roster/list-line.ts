@@ -1,10 +1,10 @@
 import { hasContent, removeDecoration } from "../input/input-text";
-import { containsKeyword } from "../input/keywords";
+import { containsKeyword, isKeyword } from "../input/keywords";
 import { isPlayerLabel, type ListItem, parseListItem } from "./list-item";
 import { hasStaffTitle } from "./roster-entry";
-import { HEADING_KEYWORDS } from "./roster-keywords";
+import { HEADING_KEYWORDS, STANDALONE_HEADING_KEYWORDS } from "./roster-keywords";
 
-const NAME_SEPARATOR = /[,;] ?| (?:and|y|e|et|und|&) (?=[^,;]*$)/;
+const NAME_SEPARATOR = /[,;] ?| \/ | (?:and|y|e|et|und|&) (?=[^,;]*$)/;
 const SIBLINGS = /^([-•*] |)(\p{Lu}\S*) (?:and|y|e|et|und|[&+]) (\p{Lu}\S*)(.*)/u;
 
 export interface ListLine {
@@ -16,21 +16,27 @@ export interface ListLine {
 function splitLabel(lineText: string): { label?: string; body: string } {
   const [, label = "", body = ""] = /^([^:]*):(.*)/.exec(removeDecoration(lineText)) ?? [];
   const isGroupLabel =
-    isPlayerLabel(label) || hasStaffTitle(label) || containsKeyword(label, HEADING_KEYWORDS);
+    isPlayerLabel(label) ||
+    hasStaffTitle(label) ||
+    containsKeyword(label, HEADING_KEYWORDS) ||
+    isKeyword(label, STANDALONE_HEADING_KEYWORDS);
   return label && (isGroupLabel || !hasContent(body))
     ? { label, body: body.trim() }
     : { body: lineText };
 }
 
-/** Tells "Noah B., Mateo R. and Kai N." from "García López, Juan Carlos" and "Finn Hart, 8, Forward". */
-function isEnumeration(items: ListItem[], isProse: boolean): boolean {
-  if (!items.every(({ name }) => /^\p{Lu}/u.test(name.displayName))) return false;
-  if (isProse && items.length > 2) return true;
+/** Distinguishes "Noah B., Mateo R. and Kai N." from "García López, Juan Carlos" and "Finn Hart, 8, Forward". */
+function isEnumeration(items: ListItem[], isFreeText: boolean): boolean {
+  const hasUniformCase = [/^\p{Lu}/u, /^\p{Ll}/u].some((initial) =>
+    items.every(({ name }) => initial.test(name.displayName)),
+  );
+  if (!hasUniformCase) return false;
+  if (isFreeText && items.length > 2) return true;
   return items.every(
     ({ name: { displayName }, leadingNumber, otherNumbers }) =>
       leadingNumber !== undefined ||
       otherNumbers.length > 0 ||
-      (displayName.includes(" ") && (isProse || displayName.endsWith("."))),
+      (displayName.includes(" ") && (isFreeText || displayName.endsWith("."))),
   );
 }
 
@@ -45,11 +51,11 @@ function splitSiblings(itemText: string): string[] {
 export function parseListLine(lineText: string, hasColumns: boolean): ListLine {
   const { label, body } = splitLabel(lineText);
   if (!hasContent(body)) return { label, items: [] };
-  const itemTexts = /[,;]/.test(body) ? body.split(NAME_SEPARATOR).filter(hasContent) : [];
+  const itemTexts = /[,;]| \/ /.test(body) ? body.split(NAME_SEPARATOR).filter(hasContent) : [];
   const items = itemTexts.map(parseListItem);
-  const isProse = !hasColumns || (items.length > 2 && !/;|,\S/.test(body));
+  const isFreeText = !hasColumns || (items.length > 2 && !/;|,\S/.test(body));
   const hasSeveralNames =
-    items.length > 1 && (label !== undefined || isEnumeration(items, isProse));
+    items.length > 1 && (label !== undefined || isEnumeration(items, isFreeText));
   return {
     label,
     items: (hasSeveralNames ? itemTexts : [body]).flatMap(splitSiblings).map(parseListItem),

@@ -86,6 +86,11 @@ describe("tables", () => {
     ["Name;Nr\nTJ Hart;8", "TJ Hart"],
     ["Name;First name\nFinn Hart;Finn", "Finn Hart"],
     ["Parent name;Name\nAnn Hart;Finn Hart", "Finn Hart"],
+    ["Timestamp,Your name,Child's full name\n1/8/2027,Ann Hart,Finn Hart", "Finn Hart"],
+    ["Name,Child's first name,Child's surname\nAnn Hart,Finn,Hart", "Finn Hart"],
+    ["Child,First name,Last name\nFinn Hart,Ann,Hart", "Finn Hart"],
+    ["Name;Name des Kindes\nAnn Hart;Finn Hart", "Finn Hart"],
+    ["Nombre;1er Apellido;2º Apellido\nHugo;Martín;López", "Hugo Martín"],
   ])("reads the name in %j as %s", (text, name) => {
     expect(parseNames(text)).toEqual([name]);
   });
@@ -95,6 +100,7 @@ describe("tables", () => {
     "Non-player",
     "Entrenadora",
     "Allenatore",
+    "All.",
     "Éducateur",
     "Co-Trainer",
     "Treinador",
@@ -103,6 +109,13 @@ describe("tables", () => {
       { lineNumber: 2, text: "Pat Lane", reason: "staff" },
     ]);
   });
+
+  it.each(["Status", "Tipo de licencia", "Type licence"])(
+    "finds staff in the column %s",
+    (header) => {
+      expect(parseNames(`Name,${header}\nKai Ng,\nPat Lane,Coach`)).toEqual(["Kai Ng"]);
+    },
+  );
 
   it("keeps a player who also has a staff role", () => {
     expect(parseNames('Name,Group roles\nKai Ng,"Admin, Player"')).toEqual(["Kai Ng"]);
@@ -121,6 +134,7 @@ describe("tables", () => {
     [",8", "missingName"],
     ["Name,Number", "heading"],
     ["Total,14", "heading"],
+    ["Exported on 8 Jan 2027,", "heading"],
     [`${"x".repeat(81)},8`, "nameTooLong"],
   ])("reports the row %s as %s", (row, reason) => {
     expect(parseRoster(`Name,Number\n${row}`)).toMatchObject({
@@ -142,6 +156,8 @@ describe("unreadable input", () => {
     ["a header alone", "Name,Number\n", { code: "empty" }],
     ["a table without names", "Kid,Number\nKai,4", { code: "missingNameColumn" }],
     ["an unclosed quote", 'Name,Number\n"Kai,4\nMia,5', { code: "invalidQuotes", lineNumber: 2 }],
+    ["two tables side by side", "No,Name,No,Name\n1,Kai,8,Mia", { code: "repeatedColumns" }],
+    ["5,001 names on fewer lines", "Kai, Mia, Leo\n".repeat(1667), { code: "tooManyRows" }],
     ["a calendar", readSample("fixtures.ics"), { code: "calendarAsRoster" }],
     ["a fixture table", readSample("fixtures-league.csv"), { code: "missingNameColumn" }],
     ["replacement characters", "7;J\ufffdrg", { code: "notUtf8" }],

@@ -3,8 +3,8 @@ import { isCalendar, normalizeInput } from "../input/input-text";
 import { readTable } from "../input/table";
 import { isSkippedRow, omitSkippedRows, type SkippedRow } from "../skipped-row";
 import { removePersonalDetails } from "./player-name";
+import { ROSTER_COLUMNS } from "./roster-columns";
 import type { ImportedPlayer, PlayerHints, RosterEntry } from "./roster-entry";
-import { ROSTER_COLUMNS } from "./roster-keywords";
 import { readRosterList } from "./roster-list";
 import { readRosterTable } from "./roster-table";
 

@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH } from "../../schemas";
 import { hasLetter } from "../input/input-text";
-import { containsKeyword, foldCell, isKeyword } from "../input/keywords";
+import { containsKeyword, foldCell, isKeyword, startsWithKeyword } from "../input/keywords";
 import { type RowSource, type SkippedRow, skipRow } from "../skipped-row";
 import { PLAYER_KEYWORDS, STAFF_KEYWORDS } from "./roster-keywords";
 
@@ -24,6 +24,8 @@ export type RosterEntry = ImportedPlayer & PlayerHints;
 
 const SHIRT_NUMBER = /^'?(?:#|n[or°]?\.?)? ?0?(\d{1,2})(?:[.,]0*)?$/;
 const MISSING_VALUE = /^(?:[-–—?./]*|n\/?a|tb[acd]|none)$/;
+/** Not a keyword, because only its full stop distinguishes it from the English "all". */
+const ITALIAN_COACH_TITLE = /^all\./i;
 
 export function isMissingValue(cell: string): boolean {
   return MISSING_VALUE.test(cell.toLowerCase());
@@ -37,15 +39,14 @@ export function parseShirtNumber(cell: string): number | undefined {
 /** "Assistant coach" and "Non-player" are staff. "Player, Admin" is a player. */
 export function isStaffRole(role: string): boolean {
   return (
-    containsKeyword(role, STAFF_KEYWORDS) &&
+    (containsKeyword(role, STAFF_KEYWORDS) || ITALIAN_COACH_TITLE.test(role)) &&
     !role.split(/[,/&+]/).some((part) => isKeyword(part, PLAYER_KEYWORDS))
   );
 }
 
 /** "Coach Pat" has a staff title. "Tom Trainer" has a last name. */
 export function hasStaffTitle(name: string): boolean {
-  const [firstWord = "", secondWord = ""] = name.split(" ");
-  return isKeyword(firstWord, STAFF_KEYWORDS) || isKeyword(firstWord + secondWord, STAFF_KEYWORDS);
+  return startsWithKeyword(name, STAFF_KEYWORDS) || ITALIAN_COACH_TITLE.test(name);
 }
 
 export function validateEntry(entry: RosterEntry, source: RowSource): RosterEntry | SkippedRow {

@@ -28,7 +28,11 @@ it.each([
   "7 Mateo Ruiz (mum: Ann 07700 900123)",
   "7 Mateo Ruiz - parent: Ann Ruiz",
   "[08/01/2027, 18:45:02] Pat Lane: 7 Mateo Ruiz",
+  "08/01/2027, 18:45 - Pat Lane: Mateo Ruiz 7",
   "1. Mateo Ruiz (#7)",
+  "a) Mateo Ruiz 7",
+  "✓ Mateo Ruiz 7",
+  "→ 7 Mateo Ruiz",
 ])("reads the line %j", (line) => {
   expect(parseRoster(line).players).toEqual([{ displayName: "Mateo Ruiz", shirtNumber: 7 }]);
 });
@@ -104,6 +108,8 @@ it("reads lines of last names, a comma and first names", () => {
 it.each([
   "Coach: Pat Lane",
   "Coach Pat",
+  "Pat Lane coach",
+  "All. Verdi Paolo",
   "Pat Lane (assistant coach)",
   "Pat Lane - Trainer",
   "Staff:\nPat Lane",
@@ -164,4 +170,36 @@ it("reads only the players of a call-up notice", () => {
     "Noah B.",
     "Kai",
   ]);
+});
+
+it.each([
+  ["Hi everyone 👋", "See you Saturday\nCheers, Dave"],
+  ["Buenas tardes familias", "Un saludo"],
+  ["Ciao a tutti", "A presto"],
+  ["Bonjour à tous,", "Merci\nSportivement"],
+  ["Hallo zusammen,", "Viele Grüße\nThomas"],
+  ["Bom dia", "Abraço"],
+])("skips the greeting %j and the sign-off %j", (greeting, signOff) => {
+  expect(parseNames(`${greeting}\nKai Ng\nOla Vidal\n${signOff}`)).toEqual(["Kai Ng", "Ola Vidal"]);
+});
+
+it.each([
+  ["Kai / Mia / Leo", ["Kai", "Mia", "Leo"]],
+  ["kai, mia, leo", ["kai", "mia", "leo"]],
+  ["Tor: Kai Ng\nSturm: Mia Vidal, Leo Sturm", ["Kai Ng", "Mia Vidal", "Leo Sturm"]],
+  ["Kader\nAnna List\nAbdel Kader", ["Anna List", "Abdel Kader"]],
+  ["Kai Ng 2015\nMia Vidal 2016", ["Kai Ng", "Mia Vidal"]],
+])("reads the names in %j", (text, names) => {
+  expect(parseNames(text)).toEqual(names);
+});
+
+it("reads a capitalised position only after a full name", () => {
+  expect(parseRoster("Kai Ng Left Back\nTom Keeper").players).toEqual([
+    { displayName: "Kai Ng", position: "Left Back" },
+    { displayName: "Tom Keeper" },
+  ]);
+});
+
+it("reads the keycap emoji for ten", () => {
+  expect(parseRoster("🔟 Kai").players).toEqual([{ displayName: "Kai", shirtNumber: 10 }]);
 });

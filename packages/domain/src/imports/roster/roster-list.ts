@@ -1,12 +1,21 @@
-import { readLines } from "../input/input-text";
-import { containsKeyword, isKeyword } from "../input/keywords";
+import { assertRowCount } from "../import-error";
+import { readLines, removeDecoration } from "../input/input-text";
+import { containsKeyword, isKeyword, startsWithKeyword } from "../input/keywords";
 import { type RowSource, type SkippedRow, skipRow } from "../skipped-row";
 import type { ListItem } from "./list-item";
 import { type ListLine, parseListLine } from "./list-line";
 import { isStaffRole, parseShirtNumber, type RosterEntry, validateEntry } from "./roster-entry";
-import { HEADING_KEYWORDS, STAFF_KEYWORDS } from "./roster-keywords";
+import {
+  GREETING_KEYWORDS,
+  HEADING_KEYWORDS,
+  STAFF_KEYWORDS,
+  STANDALONE_HEADING_KEYWORDS,
+} from "./roster-keywords";
 
 const MAX_NAME_WORD_COUNT = 7;
+/** Precedes each message of an exported WhatsApp chat: `08/01/2027, 18:45 - Pat: `. */
+const CHAT_EXPORT_PREFIX = /^[\d/.-]{6,10},? \d{1,2}:\d\d(?: [ap]\.? ?m\.?)? - [^:]{1,40}: /i;
+const TRAILING_YEAR = / 20\d\d$/;
 
 type SourceLine = ListLine & RowSource;
 
@@ -14,9 +23,15 @@ function hasListMark(item: ListItem): boolean {
   return item.hasBullet || item.leadingNumber !== undefined || item.otherNumbers.length > 0;
 }
 
-function isHeading({ items, text }: SourceLine): boolean {
+function isGreeting(text: string): boolean {
+  return startsWithKeyword(removeDecoration(text), GREETING_KEYWORDS);
+}
+
+function isHeading({ label, items, text }: SourceLine): boolean {
   const [item] = items;
-  if (!item || isKeyword(text, STAFF_KEYWORDS)) return true;
+  if (!item || isKeyword(text, STAFF_KEYWORDS) || isKeyword(text, STANDALONE_HEADING_KEYWORDS))
+    return true;
+  if (label === undefined && !hasListMark(item) && isGreeting(text)) return true;
   const name = item.name.displayName;
   if (items.length > 1 || item.isStaff || item.leadingNumber !== undefined) return false;
   if (item.hasBullet) return isKeyword(name, HEADING_KEYWORDS);
@@ -82,23 +97,42 @@ function endsSection(line: SourceLine, previousLine: SourceLine): boolean {
   );
 }
 
+function matchesMostLines(sources: RowSource[], pattern: RegExp): boolean {
+  return sources.filter(({ text }) => pattern.test(text)).length > Math.max(1, sources.length / 2);
+}
+
+function parseLines(text: string): SourceLine[] {
+  const sources = readLines(text).map((source) => ({
+    ...source,
+    text: source.text.replace(CHAT_EXPORT_PREFIX, ""),
+  }));
+  const hasColumns = matchesMostLines(sources, /[,;]/);
+  const hasBirthYears = matchesMostLines(sources, TRAILING_YEAR);
+  let itemCount = 0;
+  return sources.map((source) => {
+    const line = parseListLine(
+      hasBirthYears ? source.text.replace(TRAILING_YEAR, "") : source.text,
+      hasColumns,
+    );
+    itemCount += line.items.length;
+    assertRowCount(itemCount);
+    return { ...source, ...line };
+  });
+}
+
 /** Reads text without a header row: a chat message, or cells copied from a spreadsheet. */
 export function readRosterList(text: string): (RosterEntry | SkippedRow)[] {
-  const sources = readLines(text);
-  const separatedLineCount = sources.filter((source) => /[,;]/.test(source.text)).length;
-  const hasColumns = separatedLineCount > Math.max(1, sources.length / 2);
-  const lines = sources.map((source) => ({
-    ...source,
-    ...parseListLine(source.text, hasColumns),
-  }));
+  const lines = parseLines(text);
+  const signatureLine =
+    lines.length > 3 && isGreeting(lines.at(-2)?.text ?? "") ? lines.at(-1) : undefined;
   const titleLineCount = countTitleLines(lines);
   const isNumberedList = hasListNumbering(lines.flatMap((line) => line.items));
 
   let isStaffSection = false;
   return lines.flatMap((line, index) => {
     const previousLine = lines[index - 1];
-    const isTitle = index < titleLineCount && !line.label && !hasShirtNumber(line);
-    if (isHeading(line) || isTitle) {
+    const isOutsideList = index < titleLineCount || line === signatureLine;
+    if (isHeading(line) || (isOutsideList && !line.label && !hasShirtNumber(line))) {
       isStaffSection = isStaffHeading(line);
       return [skipRow(line, "heading")];
     }

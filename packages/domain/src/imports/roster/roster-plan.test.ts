@@ -27,7 +27,7 @@ it("shortens names by default", () => {
 });
 
 it("keeps full names when shortening is off", () => {
-  expect(describePlan("7 Mateo Ruiz", [], { shortensNames: false })).toEqual([
+  expect(describePlan("7 Mateo Ruiz", [], { shouldShortenNames: false })).toEqual([
     "#7 Mateo Ruiz: new",
   ]);
 });
@@ -37,16 +37,16 @@ it("reads the last word as the first name on request", () => {
 });
 
 it("uses list numbers as shirt numbers on request", () => {
-  expect(describePlan("1. Noah\n2. Kai", [], { usesListNumbers: true })).toEqual([
+  expect(describePlan("1. Noah\n2. Kai", [], { shouldUseListNumbers: true })).toEqual([
     "#1 Noah: new",
     "#2 Kai: new",
   ]);
 });
 
 it.each([
-  ["First name,Last name\nKai,Ng", ["shortensNames"]],
-  ["Rossi Marco", ["shortensNames", "hasLastNameFirst"]],
-  ["1. Noah B.\n2. Kai N.", ["shortensNames", "usesListNumbers"]],
+  ["First name,Last name\nKai,Ng", ["shouldShortenNames"]],
+  ["Rossi Marco", ["shouldShortenNames", "hasLastNameFirst"]],
+  ["1. Noah B.\n2. Kai N.", ["shouldShortenNames", "shouldUseListNumbers"]],
 ])("offers for %j the options %j", (text, optionNames) => {
   expect(getRosterOptionNames(parseRoster(text))).toEqual(optionNames);
 });
@@ -120,9 +120,9 @@ it("adds nothing when any list is imported twice", () => {
     .map((words) => words.join(" "));
 
   fc.assert(
-    fc.property(fc.array(line, { minLength: 1 }), fc.boolean(), (lines, shortensNames) => {
+    fc.property(fc.array(line, { minLength: 1 }), fc.boolean(), (lines, shouldShortenNames) => {
       const text = lines.join("\n");
-      const players = planImport(text, [], { shortensNames })
+      const players = planImport(text, [], { shouldShortenNames })
         .filter(({ status }) => status === "new")
         .map(({ player, index }) => createImportedPlayer(player, `player-${index}`));
 

@@ -7,9 +7,9 @@ import type { ImportedPlayer, RosterEntry } from "./roster-entry";
 import { shortenNames } from "./short-names";
 
 export interface RosterOptions {
-  shortensNames: boolean;
+  shouldShortenNames: boolean;
   hasLastNameFirst: boolean;
-  usesListNumbers: boolean;
+  shouldUseListNumbers: boolean;
 }
 
 /** The coach's changes in the preview. Both maps are keyed by index in `ParsedRoster.players`. */
@@ -19,9 +19,9 @@ export interface RosterChoices extends RosterOptions {
 }
 
 export const DEFAULT_ROSTER_CHOICES: RosterChoices = {
-  shortensNames: true,
+  shouldShortenNames: true,
   hasLastNameFirst: false,
-  usesListNumbers: false,
+  shouldUseListNumbers: false,
   editedPlayers: {},
   selections: {},
 };
@@ -46,11 +46,11 @@ function hasUnknownNameOrder({ displayName, firstName }: RosterEntry): boolean {
 /** Returns the options worth offering for `roster`: the last two only where it is ambiguous. */
 export function getRosterOptionNames(roster: ParsedRoster): (keyof RosterOptions)[] {
   const entries = toEntries(roster);
-  const optionNames: (keyof RosterOptions)[] = ["shortensNames"];
+  const optionNames: (keyof RosterOptions)[] = ["shouldShortenNames"];
   if (entries.some(hasUnknownNameOrder)) optionNames.push("hasLastNameFirst");
   const hasShirtNumbers = entries.some((entry) => entry.shirtNumber !== undefined);
   if (!hasShirtNumbers && entries.some((entry) => entry.listNumber))
-    optionNames.push("usesListNumbers");
+    optionNames.push("shouldUseListNumbers");
   return optionNames;
 }
 
@@ -60,7 +60,7 @@ function applyOptions(entry: RosterEntry, options: RosterOptions): RosterEntry {
     ...(options.hasLastNameFirst &&
       hasUnknownNameOrder(entry) &&
       moveLastWordFirst(entry.displayName)),
-    ...(options.usesListNumbers && { shirtNumber: entry.listNumber }),
+    ...(options.shouldUseListNumbers && { shirtNumber: entry.listNumber }),
   };
 }
 
@@ -81,7 +81,7 @@ export function planRosterImport(
   // By selecting a recognised name, the coach says that it is another child.
   const listedPlayers = new Set(existingPlayers.filter((_, index) => !choices.selections[index]));
   const unlistedPlayers = teamPlayers.filter((player) => !listedPlayers.has(player));
-  const shortNames = choices.shortensNames ? shortenNames(entries, unlistedPlayers) : [];
+  const shortNames = choices.shouldShortenNames ? shortenNames(entries, unlistedPlayers) : [];
   const teammates = teamPlayers.filter(isActivePlayer);
 
   function getStatus(player: ImportedPlayer, index: number): PlannedPlayer["status"] {

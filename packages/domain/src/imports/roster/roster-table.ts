@@ -10,6 +10,7 @@ import {
   type PlayerName,
   removePersonalDetails,
 } from "./player-name";
+import { CHILD_NAME_HEADERS, LAST_NAME_FIRST_HEADERS, type RosterField } from "./roster-columns";
 import {
   hasStaffTitle,
   isMissingValue,
@@ -20,16 +21,15 @@ import {
 } from "./roster-entry";
 import {
   HEADING_KEYWORDS,
-  LAST_NAME_FIRST_HEADERS,
   PLAYER_KEYWORDS,
   POSITION_KEYWORDS,
-  type RosterField,
   STAFF_KEYWORDS,
 } from "./roster-keywords";
 
 type RosterRow = TableRow<RosterField>;
 
 const NAME_FIELDS = ["firstName", "name", "lastName"] as const;
+const YEAR = /\b20\d\d\b/;
 const REMARKS = /\([^()]*\)/g;
 
 function readName(row: RosterRow, header: RosterRow): PlayerName {
@@ -39,7 +39,12 @@ function readName(row: RosterRow, header: RosterRow): PlayerName {
       ? ""
       : removeDecoration(removePersonalDetails(cell.replace(REMARKS, "")));
   });
-  if (name === "" || (firstName && lastName)) return joinName(firstName, lastName);
+  if (name === "") return joinName(firstName, lastName);
+  if (firstName && lastName) {
+    const isParentName =
+      isKeyword(header.getCell("name"), CHILD_NAME_HEADERS) && !name.includes(firstName);
+    return isParentName ? parseFullName(name) : joinName(firstName, lastName);
+  }
   // "Name" is the last name beside "Vorname", and "Nombre" the first name beside "Apellidos".
   if (firstName && !name.startsWith(`${firstName} `)) return joinName(firstName, name);
   if (lastName && !name.endsWith(` ${lastName}`)) return joinName(name, lastName);
@@ -75,7 +80,9 @@ function isSectionHeading(row: RosterRow): boolean {
   const hasOneCell = row.cells.filter(Boolean).length === 1;
   return (
     hasOneCell &&
-    (isKeyword(row.text, STAFF_KEYWORDS) || containsKeyword(row.text, HEADING_KEYWORDS))
+    (isKeyword(row.text, STAFF_KEYWORDS) ||
+      containsKeyword(row.text, HEADING_KEYWORDS) ||
+      YEAR.test(row.text.replace(REMARKS, "")))
   );
 }
 

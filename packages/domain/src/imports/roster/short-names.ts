@@ -54,7 +54,7 @@ function abbreviateLastName(lastName: string, letterCount: number): string {
   return letters.length <= letterCount ? lastName : `${letters.slice(0, letterCount).join("")}.`;
 }
 
-/** "J. Hart" and "Player 12" have nothing to spare. */
+/** "J. Hart" and "Player 12" would lose what identifies them. */
 function canShorten({ firstName, lastName }: NameParts): boolean {
   return /^\p{L}/u.test(lastName) && !/^\p{L}$|\.$/u.test(firstName);
 }

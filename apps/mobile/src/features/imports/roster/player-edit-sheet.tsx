@@ -14,8 +14,8 @@ interface PlayerFieldsProps {
 }
 
 function PlayerFields({ player, teammates, onSave }: PlayerFieldsProps): ReactElement {
-  const { t } = useTranslation(["imports", "common"]);
-  const { control, handleSubmit } = useForm({
+  const { t } = useTranslation(["teams", "common"]);
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(createPlayerFormSchema(teammates)),
     defaultValues: {
       displayName: player.displayName,
@@ -32,18 +32,28 @@ function PlayerFields({ player, teammates, onSave }: PlayerFieldsProps): ReactEl
       <FormTextField
         control={control}
         name="displayName"
-        label={t("roster.name")}
+        label={t("player.name")}
         autoCapitalize="words"
         autoCorrect={false}
+        onNext={() => setFocus("shirtNumber")}
       />
       <FieldRow>
         <FormTextField
           control={control}
           name="shirtNumber"
-          label={t("roster.shirtNumber")}
+          dependentField="displayName"
+          label={t("player.shirtNumber")}
           inputMode="numeric"
+          inputAccessoryViewButtonLabel={t("player.nextField")}
+          onNext={() => setFocus("position")}
         />
-        <FormTextField control={control} name="position" label={t("roster.position")} />
+        <FormTextField
+          control={control}
+          name="position"
+          label={t("player.position")}
+          returnKeyType="done"
+          onSubmitEditing={() => submitForm()}
+        />
       </FieldRow>
       <Button label={t("common:actions.done")} onPress={submitForm} />
     </>
@@ -54,9 +64,9 @@ export function PlayerEditSheet({
   onClose,
   ...fieldProps
 }: PlayerFieldsProps & { onClose: () => void }): ReactElement {
-  const { t } = useTranslation("imports");
+  const { t } = useTranslation("teams");
   return (
-    <Sheet title={t("roster.editTitle")} onClose={onClose}>
+    <Sheet title={t("player.editTitle")} onClose={onClose}>
       <PlayerFields {...fieldProps} />
     </Sheet>
   );

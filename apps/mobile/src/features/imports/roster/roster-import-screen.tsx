@@ -12,7 +12,6 @@ import { useAdapters } from "../../../adapters/context";
 import { NotFoundScreen } from "../../../navigation/not-found-screen";
 import { useAppActions } from "../../../store";
 import { runParser } from "../parse-outcome";
-import { SourceStep } from "../source-step";
 import { useDataSnapshot } from "../use-data-snapshot";
 import { useImportFlow } from "../use-import-flow";
 import { RosterPreview } from "./roster-preview";
@@ -21,7 +20,7 @@ function RosterImport({ team }: { team: Team }): ReactElement {
   const { t } = useTranslation("imports");
   const { crypto } = useAdapters();
   const { savePlayers } = useAppActions();
-  const { source, choices, updateChoices, finishImport, navigationElements } = useImportFlow(
+  const { source, choices, updateChoices, finishImport, renderScreen } = useImportFlow(
     "roster",
     DEFAULT_ROSTER_CHOICES,
   );
@@ -37,23 +36,17 @@ function RosterImport({ team }: { team: Team }): ReactElement {
     finishImport(() => savePlayers(team.id, players), t("roster.added", { count: players.length }));
   }
 
-  return (
-    <>
-      {roster ? (
-        <RosterPreview
-          roster={roster}
-          team={team}
-          choices={choices}
-          onChange={updateChoices}
-          onConfirm={addPlayers}
-          onChangeSource={source.reopenSource}
-        />
-      ) : (
-        <SourceStep kind="roster" source={source} parseFailure={failure} />
-      )}
-      {navigationElements}
-    </>
+  const preview = roster && (
+    <RosterPreview
+      roster={roster}
+      team={team}
+      choices={choices}
+      onChange={updateChoices}
+      onConfirm={addPlayers}
+      onChangeSource={source.reopenSource}
+    />
   );
+  return renderScreen(preview, failure);
 }
 
 export function RosterImportScreen({ teamId }: { teamId: string }): ReactElement {

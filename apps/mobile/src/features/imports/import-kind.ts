@@ -1,0 +1,2 @@
+/** Also the prefix of each import's translation keys. */
+export type ImportKind = "roster" | "fixtures";
