@@ -63,6 +63,7 @@ export function ScreenScrollView(
   return (
     <KeyboardAwareScrollView
       bottomOffset={footerHeight + CARET_MARGIN}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       {...props}
     />

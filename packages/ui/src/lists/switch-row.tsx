@@ -16,6 +16,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
     <View aria-hidden style={{ pointerEvents: "none" }}>
       <Switch
         value={value}
+        ios_backgroundColor={colors.borderStrong}
         thumbColor={colors.onBrandSurface}
         trackColor={{ true: colors.primary, false: colors.borderStrong }}
       />

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeIn, FadeOut, SlideInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAnnouncement } from "../feedback/use-announcement";
 import { Text } from "../primitives/text";
 import { MIN_TOUCH_SIZE } from "../theme/sizes";
 import { useThemeColors } from "../theme/use-theme-colors";
@@ -30,13 +31,15 @@ function useHardwareBack(onBack: () => void): void {
 
 /**
  * A bottom sheet that is open while mounted. It is not a native modal, because iOS cannot present
- * the share sheet while one is closing. Its children see only the contexts above `UiProvider`.
+ * the share sheet while one is closing. Its children see only the contexts above `UiProvider`,
+ * and update one render late, so a text input's state belongs in a child.
  */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { closeLabel } = useSheetHost();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
   useHardwareBack(onClose);
+  useAnnouncement(title);
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
@@ -48,7 +51,11 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         exiting={FadeOut.duration(150)}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim, pointerEvents: "auto" }]}
       >
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={{ flex: 1 }}
+        >
           <Pressable
             role="button"
             aria-label={closeLabel}

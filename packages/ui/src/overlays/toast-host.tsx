@@ -34,6 +34,8 @@ function ToastView({
       offset={{ opened: insets.bottom }}
       style={{
         position: "absolute",
+        // Above the portal of an open sheet.
+        zIndex: 2,
         left: SCREEN_MARGIN,
         right: SCREEN_MARGIN,
         bottom: insets.bottom + BOTTOM_OFFSET,

@@ -11,18 +11,11 @@ interface DeleteTeamSheetProps {
   onClose: () => void;
 }
 
-/** Not a `MessageSheet`, whose icon would push the field below the keyboard on a small phone. */
-export function DeleteTeamSheet({ team, onConfirm, onClose }: DeleteTeamSheetProps): ReactElement {
+function NameConfirmationForm({ team, onConfirm, onClose }: DeleteTeamSheetProps): ReactElement {
   const { t } = useTranslation(["teams", "common"]);
-  const matchCount = useTeamMatches(team.id).length;
   const [typedName, setTypedName] = useState("");
   return (
-    <Sheet title={t("deleteTeam.title", { name: team.name })} onClose={onClose}>
-      <Text color="$textMuted">
-        {matchCount === 0
-          ? t("deleteTeam.message")
-          : t("deleteTeam.messageWithMatches", { count: matchCount })}
-      </Text>
+    <>
       <TextField
         label={t("deleteTeam.nameLabel")}
         value={typedName}
@@ -38,6 +31,23 @@ export function DeleteTeamSheet({ team, onConfirm, onClose }: DeleteTeamSheetPro
         onPress={onConfirm}
       />
       <Button label={t("common:actions.cancel")} variant="outlined" onPress={onClose} />
+    </>
+  );
+}
+
+/** Not a `MessageSheet`, whose icon would push the field below the keyboard on a small phone. */
+export function DeleteTeamSheet(props: DeleteTeamSheetProps): ReactElement {
+  const { t } = useTranslation("teams");
+  const { team, onClose } = props;
+  const matchCount = useTeamMatches(team.id).length;
+  return (
+    <Sheet title={t("deleteTeam.title", { name: team.name })} onClose={onClose}>
+      <Text color="$textMuted">
+        {matchCount === 0
+          ? t("deleteTeam.message")
+          : t("deleteTeam.messageWithMatches", { count: matchCount })}
+      </Text>
+      <NameConfirmationForm {...props} />
     </Sheet>
   );
 }
