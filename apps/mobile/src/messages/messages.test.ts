@@ -104,3 +104,15 @@ describe("poll message", () => {
     expect(renderPollLines(match).at(-1)).toBe("⏳ Reply by Thursday 14 January");
   });
 });
+
+test.each([
+  ["es", "CONVOCATORIA · U12 A", "Sábado, 16 de enero"],
+  ["it", "CONVOCAZIONE · U12 A", "Sabato 16 gennaio"],
+  ["fr", "CONVOCATION · U12 A", "Samedi 16 janvier"],
+  ["de", "AUFGEBOT · U12 A", "Samstag, 16. Januar"],
+  ["pt", "CONVOCATÓRIA · U12 A", "Sábado, 16 de janeiro"],
+])("writes the notice's title and date in %s", (language, expectedTitle, expectedDate) => {
+  expect(renderNoticeLines({ language })).toEqual(
+    expect.arrayContaining([expectedTitle, expectedDate]),
+  );
+});

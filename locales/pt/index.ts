@@ -1,0 +1,13 @@
+export { default as callUps } from "./call-ups.json";
+export { default as common } from "./common.json";
+export { default as history } from "./history.json";
+export { default as imports } from "./imports.json";
+export { default as matches } from "./matches.json";
+export { default as messages } from "./messages.json";
+export { default as native } from "./native.json";
+export { default as polls } from "./polls.json";
+export { default as settings } from "./settings.json";
+export { default as storage } from "./storage.json";
+export { default as teams } from "./teams.json";
+export { default as validation } from "./validation.json";
+export { default as venues } from "./venues.json";
