@@ -2,6 +2,8 @@ import type { DateTimePickerProps } from "@squadsheet/mobile/src/adapters/types"
 import { Button, Sheet } from "@squadsheet/ui";
 import { type ReactElement, useState } from "react";
 
+import { getPreviewOption } from "../preview-options";
+
 /** The browser's own date or time input, in a sheet. */
 export function StubDateTimePicker({
   mode,
@@ -11,6 +13,7 @@ export function StubDateTimePicker({
   onCancel,
 }: DateTimePickerProps): ReactElement {
   const [pickedValue, setPickedValue] = useState(value);
+  if (getPreviewOption("picker") === "crash") throw new Error("picker=crash is set");
   return (
     <Sheet title={title} onClose={onCancel}>
       <input

@@ -11,3 +11,11 @@ test("unknown route", async ({ app }) => {
   await app.openRoute("/unknown");
   await app.captureScreen("shell-not-found");
 });
+
+test("error boundary", async ({ app, t, page }) => {
+  await app.openRoute("/matches/new", { picker: "crash" });
+  // Expo's development overlay would cover the screen.
+  await page.addStyleTag({ content: "body > :not(#root) { display: none }" });
+  await app.pressButton(`${t("matches:editor.date")},`);
+  await app.captureScreen("shell-crash");
+});

@@ -1,3 +1,9 @@
 export { type AppStore, createAppStore } from "./app-store";
 export { getMatchTeam, getTeamMatches } from "./selectors";
-export { StoreProvider, useAppActions, useAppStore, useAppStoreApi } from "./store-provider";
+export {
+  StoreProvider,
+  useAppActions,
+  useAppStore,
+  useAppStoreApi,
+  useStoreSnapshot,
+} from "./store-provider";

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use, useEffect } from "react";
+import { createContext, type ReactNode, use, useEffect, useState } from "react";
 import { useStore } from "zustand";
 
 import type { AppActions, AppState, AppStore } from "./app-store";
@@ -40,6 +40,12 @@ export function useAppStoreApi(): AppStore {
 /** `selector` must return a primitive or an object of the state, never a new object. */
 export function useAppStore<Selection>(selector: (state: AppState) => Selection): Selection {
   return useStore(useAppStoreApi(), selector);
+}
+
+/** Returns the state at mount, for a view that must not follow its own change while it closes. */
+export function useStoreSnapshot(): AppState {
+  const [snapshot] = useState(useAppStoreApi().getState);
+  return snapshot;
 }
 
 export function useAppActions(): AppActions {

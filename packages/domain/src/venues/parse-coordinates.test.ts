@@ -1,8 +1,8 @@
 import fc from "fast-check";
 
 import { buildVenue } from "../../test/factories";
+import { parseCoordinates } from "../index";
 import { buildMapLink } from "./map-link";
-import { parseCoordinates } from "./parse-coordinates";
 
 describe("parseCoordinates", () => {
   it.each([

@@ -67,9 +67,10 @@ export function FieldRow({ children }: { children: ReactNode }): ReactElement {
   const isNarrow = useIsNarrowLayout();
   return (
     <View flexDirection={isNarrow ? "column" : "row"} gap={12}>
-      {Children.map(children, (field) => (
-        <View flex={isNarrow ? undefined : 1}>{field}</View>
-      ))}
+      {Children.map(
+        children,
+        (field) => field && <View flex={isNarrow ? undefined : 1}>{field}</View>,
+      )}
     </View>
   );
 }

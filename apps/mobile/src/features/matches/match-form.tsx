@@ -1,5 +1,4 @@
-import { homeAwaySchema } from "@squadsheet/domain";
-import { Button, FieldRow, Screen, SegmentedControl } from "@squadsheet/ui";
+import { Button, FieldRow, Screen } from "@squadsheet/ui";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -7,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { FormDateTimeField } from "../../forms/date-time-field";
 import { FormTextField } from "../../forms/form-text-field";
 import { VenueField } from "../venues/venue-field";
+import { HomeAwayControl } from "./home-away-control";
 import { TeamField } from "./team-field";
 import type { MatchFormController } from "./use-match-form";
 
@@ -22,7 +22,7 @@ export function MatchForm({
   isTeamFixed,
   onSubmit,
 }: MatchFormProps): ReactElement {
-  const { t } = useTranslation(["matches", "common"]);
+  const { t } = useTranslation("matches");
   const [teamId, homeAway] = useWatch({ control, name: ["teamId", "homeAway"] });
   return (
     <Screen footer={<Button label={t("editor.save")} onPress={onSubmit} />}>
@@ -39,14 +39,7 @@ export function MatchForm({
         <FormDateTimeField control={control} name="date" mode="date" label={t("editor.date")} />
         <FormDateTimeField control={control} name="time" mode="time" label={t("editor.kickoff")} />
       </FieldRow>
-      <SegmentedControl
-        options={homeAwaySchema.options.map((value) => ({
-          value,
-          label: t(`common:homeAway.${value}`),
-        }))}
-        value={homeAway}
-        onChange={changeHomeAway}
-      />
+      <HomeAwayControl value={homeAway} onChange={changeHomeAway} />
       <VenueField control={control} name="venueId" label={t("editor.venue")} teamId={teamId} />
       <FormTextField
         control={control}

@@ -10,9 +10,8 @@ import { useTranslation } from "react-i18next";
 
 import { useAdapters } from "../../../adapters/context";
 import { NotFoundScreen } from "../../../navigation/not-found-screen";
-import { useAppActions } from "../../../store";
+import { useAppActions, useStoreSnapshot } from "../../../store";
 import { runParser } from "../parse-outcome";
-import { useDataSnapshot } from "../use-data-snapshot";
 import { useImportFlow } from "../use-import-flow";
 import { RosterPreview } from "./roster-preview";
 
@@ -50,6 +49,6 @@ function RosterImport({ team }: { team: Team }): ReactElement {
 }
 
 export function RosterImportScreen({ teamId }: { teamId: string }): ReactElement {
-  const team = useDataSnapshot().teams[teamId];
+  const team = useStoreSnapshot().teams[teamId];
   return team ? <RosterImport team={team} /> : <NotFoundScreen />;
 }

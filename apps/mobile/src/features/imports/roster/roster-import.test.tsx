@@ -135,6 +135,16 @@ test("adds the second of two identical names after an edit", async () => {
   expect(await readNames()).toEqual(["Sam L.", "Sammy L."]);
 });
 
+test("keeps an edit when its sheet is dismissed", async () => {
+  await pasteRoster("Kai Ng\nMia Vidal");
+  await pressButton("Mia V.");
+  await fillField("Player name", "Mimi V.");
+
+  await pressButton("Close");
+
+  expect(screen.getByRole("checkbox", { name: "Include Mimi V." })).toBeChecked();
+});
+
 test("rejects an edit that repeats another row's name", async () => {
   await pasteRoster("Kai Ng\nMia Vidal");
 

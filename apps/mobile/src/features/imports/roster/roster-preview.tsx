@@ -27,6 +27,10 @@ interface RosterPreviewProps {
   onChangeSource: () => void;
 }
 
+function toPreviewPlayer({ player, index }: PlannedPlayer): Player {
+  return createImportedPlayer(player, String(index));
+}
+
 export function RosterPreview({
   roster,
   team,
@@ -47,10 +51,7 @@ export function RosterPreview({
 
   function getTeammates({ index }: PlannedPlayer): Player[] {
     const otherRows = selectedRows.filter((row) => row.index !== index);
-    return [
-      ...team.players,
-      ...otherRows.map((row) => createImportedPlayer(row.player, String(row.index))),
-    ];
+    return [...team.players, ...otherRows.map(toPreviewPlayer)];
   }
 
   function savePlayer({ index }: PlannedPlayer, player: ImportedPlayer): void {
@@ -108,7 +109,7 @@ export function RosterPreview({
       />
       {editedRow && (
         <PlayerEditSheet
-          player={editedRow.player}
+          player={toPreviewPlayer(editedRow)}
           teammates={getTeammates(editedRow)}
           onSave={(player) => savePlayer(editedRow, player)}
           onClose={() => setEditedRow(null)}

@@ -1,11 +1,11 @@
 import type { AppData } from "@squadsheet/domain";
 import { useShowToast } from "@squadsheet/ui";
 import Download from "lucide-react-native/icons/download";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getInterfaceLanguage } from "../../../i18n/languages";
-import { useAppActions, useAppStoreApi } from "../../../store";
+import { useAppActions, useStoreSnapshot } from "../../../store";
 import { BackupContents } from "./backup-contents";
 import { ReplacementSheet } from "./replacement-sheet";
 
@@ -18,8 +18,7 @@ export function BackupPreviewSheet({ data, onClose }: BackupPreviewSheetProps): 
   const { t } = useTranslation("settings");
   const { replaceData } = useAppActions();
   const showToast = useShowToast();
-  // Read once, so that the imported records do not change the sheet while it closes.
-  const [{ teams, venues, unreadableRecordCount }] = useState(useAppStoreApi().getState);
+  const { teams, venues, unreadableRecordCount } = useStoreSnapshot();
   const hasStoredRecords =
     Object.keys(teams).length + Object.keys(venues).length + unreadableRecordCount > 0;
 

@@ -1,75 +1,22 @@
-import { findTeammateByShirtNumber, type Player } from "@squadsheet/domain";
-import { FieldRow, RowGroup, SwitchRow } from "@squadsheet/ui";
+import { RowGroup, SwitchRow } from "@squadsheet/ui";
 import type { ReactElement } from "react";
-import { useController, useWatch } from "react-hook-form";
+import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { FormTextField } from "../../../forms/form-text-field";
+import { PlayerDetailFields, type PlayerFieldsProps } from "./player-detail-fields";
 import { PositionSuggestions } from "./position-suggestions";
-import type { PlayerForm } from "./use-player-form";
 
-interface PlayerFieldsProps {
-  form: PlayerForm;
-  teammates: readonly Player[];
-  autoFocus?: boolean;
-  /** Handles the return key of the last field, which otherwise closes the keyboard. */
-  onNext?: () => void;
-}
-
-export function PlayerFields({
-  form,
-  teammates,
-  autoFocus,
-  onNext,
-}: PlayerFieldsProps): ReactElement {
+export function PlayerFields(props: PlayerFieldsProps): ReactElement {
   const { t } = useTranslation("teams");
-  const { control, setFocus } = form;
+  const { form, teammates } = props;
   const { field: activeField } = useController({
-    control,
+    control: form.control,
     name: "active",
     rules: { deps: "displayName" },
   });
-  const shirtNumber = useWatch({ control, name: "shirtNumber" });
-  const sameNumberTeammate = findTeammateByShirtNumber(shirtNumber, teammates);
   return (
     <>
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t("player.name")}
-        placeholder={t("player.namePlaceholder")}
-        hint={t("player.nameHint")}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        autoFocus={autoFocus}
-        onNext={() => setFocus("shirtNumber")}
-      />
-      <FieldRow>
-        <FormTextField
-          control={control}
-          name="shirtNumber"
-          dependentField="displayName"
-          label={t("player.shirtNumber")}
-          placeholder={t("player.shirtNumberPlaceholder")}
-          warning={
-            sameNumberTeammate &&
-            t("player.duplicateNumber", { name: sameNumberTeammate.displayName })
-          }
-          inputMode="numeric"
-          // The iOS number pad has no return key, so React Native adds a button above it.
-          inputAccessoryViewButtonLabel={t("player.nextField")}
-          onNext={() => setFocus("position")}
-        />
-        <FormTextField
-          control={control}
-          name="position"
-          label={t("player.position")}
-          placeholder={t("player.positionPlaceholder")}
-          returnKeyType={onNext ? "next" : "done"}
-          onNext={onNext}
-        />
-      </FieldRow>
+      <PlayerDetailFields {...props} />
       <PositionSuggestions form={form} teammates={teammates} />
       <RowGroup>
         <SwitchRow
