@@ -1,7 +1,5 @@
 import type { Player, Team, Venue } from "@squadsheet/domain";
 
-const CREATED_AT = "2026-08-20T09:00:00.000Z";
-
 type PlayerRecord = [shirtNumber: number, displayName: string, position?: string];
 
 const U12_PLAYERS: PlayerRecord[] = [
@@ -68,7 +66,7 @@ export const MAIN_TEAM: Team = {
   defaultKit: "Red home",
   defaultVenueId: HOME_VENUE.id,
   archived: false,
-  createdAt: CREATED_AT,
+  createdAt: "2026-08-20T09:00:00.000Z",
   players: [
     ...buildPlayers(U12_PLAYERS),
     {
@@ -110,7 +108,7 @@ export const SECOND_TEAM: Team = {
   category: "Under 10",
   defaultKit: "Blue away",
   archived: false,
-  createdAt: CREATED_AT,
+  createdAt: "2026-08-21T09:00:00.000Z",
   players: buildPlayers(U10_NAMES.map((name, index) => [index + 1, name])),
 };
 

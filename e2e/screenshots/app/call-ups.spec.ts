@@ -44,6 +44,17 @@ test("a decline between preview and publishing", async ({ app, t, page }) => {
   await app.captureScreen("call-ups-declined");
 });
 
+test("a venue without an exact position", async ({ app, t, page }) => {
+  await app.openRoute("/venues/riverside");
+  await app.fillField(t("venues:editor.location"), "");
+  await app.pressButton(t("actions.save"));
+  await page.goto("/matches/polling/call-up");
+  await app.pressButton(t("callUps:suggestion.action"));
+  await app.pressButton(t("callUps:builder.preview"));
+  await app.pressButton(t("callUps:notice.publish"));
+  await app.captureScreen("call-ups-map-link");
+});
+
 test("published match", async ({ app, t }) => {
   await app.openRoute("/matches/published");
   await app.captureScreen("call-ups-published");

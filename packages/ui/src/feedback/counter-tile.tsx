@@ -2,6 +2,7 @@ import { YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { useIsNarrowLayout } from "../layout/use-is-narrow-layout";
 import { Text } from "../primitives/text";
 import { type Tone, TONES } from "../theme/tones";
 import { Pulse } from "./pulse";
@@ -14,11 +15,13 @@ interface CounterTileProps {
 
 export function CounterTile({ count, label, tone }: CounterTileProps): ReactElement {
   const { container, content } = TONES[tone];
+  const isNarrow = useIsNarrowLayout();
   return (
-    <View accessible aria-label={`${label} ${count}`} style={{ flexGrow: 1, minWidth: "31%" }}>
+    <View accessible aria-label={`${label} ${count}`}>
       <Pulse value={count}>
         <YStack
-          paddingHorizontal={12}
+          paddingLeft={isNarrow ? 9 : 12}
+          paddingRight={4}
           paddingVertical={10}
           borderRadius="$button"
           backgroundColor={`$${container}`}
@@ -26,7 +29,13 @@ export function CounterTile({ count, label, tone }: CounterTileProps): ReactElem
           <Text variant="display" color={`$${content}`}>
             {count}
           </Text>
-          <Text variant="label" color={`$${content}`}>
+          <Text
+            variant="label"
+            fontSize={isNarrow ? 12 : 13}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            color={`$${content}`}
+          >
             {label}
           </Text>
         </YStack>

@@ -1,5 +1,5 @@
 import { getLocalDate, getLocalTime } from "@squadsheet/domain";
-import { Badge, ListRow, Text, YStack } from "@squadsheet/ui";
+import { Badge, ListRow, Text, XStack, YStack } from "@squadsheet/ui";
 import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import type { ReactElement, ReactNode } from "react";
@@ -59,7 +59,16 @@ export function MatchRow({ match, badge }: MatchRowProps): ReactElement {
     <ListRow
       leading={<DateTile date={date} />}
       title={t(`matchLabel.${match.homeAway}`, { opponent: match.opponent })}
-      subtitle={`${teamName} · ${formatDate(date, "weekday")} ${getLocalTime(match.startsAt)}`}
+      subtitle={
+        <XStack flexWrap="wrap" columnGap={4} maxWidth="100%">
+          <Text variant="caption" numberOfLines={1} flexShrink={1}>
+            {teamName} ·
+          </Text>
+          <Text variant="caption" flexShrink={1}>
+            {formatDate(date, "weekday")} {getLocalTime(match.startsAt)}
+          </Text>
+        </XStack>
+      }
       detail={badge ?? <OutcomeBadge match={match} />}
       onPress={() => router.navigate(`/matches/${match.id}`)}
     />
