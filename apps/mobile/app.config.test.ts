@@ -64,11 +64,11 @@ beforeAll(() => {
 afterAll(() => rmSync(projectDirectory, { recursive: true }));
 
 describe("EXPO_PUBLIC_API_URL", () => {
-  it("is required by an export", () => {
+  test("is required by an export", () => {
     expect(() => runExpo(["export"])).toThrow("EXPO_PUBLIC_API_URL is not set.");
   });
 
-  it("must be https for the release bundle that Gradle and Xcode embed", () => {
+  test("must be https for the release bundle that Gradle and Xcode embed", () => {
     const args = [
       "export:embed",
       "--platform",
@@ -84,7 +84,7 @@ describe("EXPO_PUBLIC_API_URL", () => {
     );
   });
 
-  it("can be http in development", () => {
+  test("can be http in development", () => {
     expect(() => runExpo(["config"], "http://polls.example.com")).not.toThrow();
   });
 });
@@ -92,13 +92,13 @@ describe("EXPO_PUBLIC_API_URL", () => {
 describe("expo prebuild", () => {
   beforeAll(() => runExpo(["prebuild", "--no-install"]));
 
-  it("raises the size limit of the Android database", () => {
+  test("raises the size limit of the Android database", () => {
     expect(readProjectFile("android/gradle.properties")).toMatch(
       /^AsyncStorage_db_size_in_MB=256$/m,
     );
   });
 
-  it("declares only the Android permissions that the app uses", async () => {
+  test("declares only the Android permissions that the app uses", async () => {
     expect(await listAndroidPermissions({ isBlocked: false })).toEqual([
       "ACCESS_COARSE_LOCATION",
       "ACCESS_FINE_LOCATION",
@@ -107,7 +107,7 @@ describe("expo prebuild", () => {
     ]);
   });
 
-  it("blocks the unused Android permissions of libraries", async () => {
+  test("blocks the unused Android permissions of libraries", async () => {
     expect(await listAndroidPermissions({ isBlocked: true })).toEqual([
       "ACCESS_WIFI_STATE",
       "READ_EXTERNAL_STORAGE",
@@ -118,13 +118,13 @@ describe("expo prebuild", () => {
     ]);
   });
 
-  it("disables Android's automatic backup", async () => {
+  test("disables Android's automatic backup", async () => {
     const { application } = await readAndroidManifest();
 
     expect(application[0].$["android:allowBackup"]).toBe("false");
   });
 
-  it.each([
+  test.each([
     ["values", "#0f66d0"],
     ["values-night", "#6cb0ff"],
   ])("sets the Android accent colour in %s to %s", (resourceDirectory, expectedColor) => {
@@ -133,7 +133,7 @@ describe("expo prebuild", () => {
     );
   });
 
-  it("declares only the iOS usage strings that the App Store requires", () => {
+  test("declares only the iOS usage strings that the App Store requires", () => {
     expect(readProjectFile("ios/Squadsheet/Info.plist").match(/\w+UsageDescription/g)).toEqual([
       "NSLocationWhenInUseUsageDescription",
       "NSMotionUsageDescription",
@@ -141,7 +141,7 @@ describe("expo prebuild", () => {
   });
 
   // Expo does not escape these values, so a translation with a straight double quote fails here.
-  it.each(Object.keys(resources))("translates the iOS usage strings into %s", (language) => {
+  test.each(Object.keys(resources))("translates the iOS usage strings into %s", (language) => {
     const { locationUsage, motionUsage } = resources[language].native;
     const strings = readProjectFile(
       `ios/Squadsheet/Supporting/${language}.lproj/InfoPlist.strings`,
@@ -153,7 +153,7 @@ describe("expo prebuild", () => {
     ]);
   });
 
-  it("requests no iOS entitlement", () => {
+  test("requests no iOS entitlement", () => {
     expect(readProjectFile("ios/Squadsheet/Squadsheet.entitlements")).not.toContain("<key>");
   });
 });

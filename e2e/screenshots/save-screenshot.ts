@@ -9,5 +9,7 @@ export async function saveScreenshot(page: Page, name: string): Promise<void> {
   await page.screenshot({
     path: path.join(OUTPUT_DIRECTORY, test.info().project.name, `${name}.png`),
     animations: "disabled",
+    // Expo's development server shows this indicator while it builds.
+    style: ".__expo_fast_refresh { display: none !important }",
   });
 }

@@ -1,18 +1,19 @@
 import { assertReleaseApiUrl } from "./assert-release-api-url";
 
 describe("assertReleaseApiUrl", () => {
-  it.each(["https://polls.example.com", "https://polls.example.com/", "https://example.com:8443"])(
-    "accepts %s",
-    (apiUrl) => {
-      expect(() => assertReleaseApiUrl(apiUrl)).not.toThrow();
-    },
-  );
+  test.each([
+    "https://polls.example.com",
+    "https://polls.example.com/",
+    "https://example.com:8443",
+  ])("accepts %s", (apiUrl) => {
+    expect(() => assertReleaseApiUrl(apiUrl)).not.toThrow();
+  });
 
-  it.each([undefined, ""])("reports %p as not set", (apiUrl) => {
+  test.each([undefined, ""])("reports %p as not set", (apiUrl) => {
     expect(() => assertReleaseApiUrl(apiUrl)).toThrow("EXPO_PUBLIC_API_URL is not set.");
   });
 
-  it.each([
+  test.each([
     "http://polls.example.com",
     "polls.example.com",
     "https://",

@@ -13,17 +13,17 @@ function buildBundle(overrides = {}) {
 }
 
 describe("listBundleViolations", () => {
-  it("accepts app modules and bytecode at the size limit", () => {
+  test("accepts app modules and bytecode at the size limit", () => {
     expect(listBundleViolations(buildBundle())).toEqual([]);
   });
 
-  it("reports bytecode over the size limit", () => {
+  test("reports bytecode over the size limit", () => {
     expect(listBundleViolations(buildBundle({ bytecodeByteCount: 7_500_001 }))).toEqual([
       "The ios bundle has 7500001 bytes of bytecode, over the limit of 7500000",
     ]);
   });
 
-  it.each([
+  test.each([
     "/dev/preview/demo-data/teams.ts",
     "/apps/mobile/test/fakes/fake-storage.ts",
     "/packages/domain/test/factories.ts",
@@ -34,19 +34,19 @@ describe("listBundleViolations", () => {
     ]);
   });
 
-  it("reports a bundle that was built for another server", () => {
+  test("reports a bundle that was built for another server", () => {
     expect(listBundleViolations(buildBundle({ hasApiUrl: false }))).toEqual([
       "The ios bundle does not contain the value of EXPO_PUBLIC_API_URL",
     ]);
   });
 
-  it("accepts a library's own dev directory", () => {
+  test("accepts a library's own dev directory", () => {
     const bundle = buildBundle({ modulePaths: ["/node_modules/library/dev/index.js"] });
 
     expect(listBundleViolations(bundle)).toEqual([]);
   });
 
-  it("reports react-native-maps on Android", () => {
+  test("reports react-native-maps on Android", () => {
     const bundle = buildBundle({ platform: "android", modulePaths: [NATIVE_MAP_PATH] });
 
     expect(listBundleViolations(bundle)).toEqual([
@@ -54,7 +54,7 @@ describe("listBundleViolations", () => {
     ]);
   });
 
-  it("accepts react-native-maps on iOS", () => {
+  test("accepts react-native-maps on iOS", () => {
     expect(listBundleViolations(buildBundle({ modulePaths: [NATIVE_MAP_PATH] }))).toEqual([]);
   });
 });

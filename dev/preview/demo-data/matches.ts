@@ -12,6 +12,8 @@ import {
 
 import { HOME_VENUE, SECOND_TEAM } from "./teams";
 
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+
 const PAST_OPPONENTS = [
   "Oakfield Juniors",
   "Castle Rangers",
@@ -36,7 +38,11 @@ function buildDraft(id: string, team: Team, opponent: string, weekOffset: number
       venueId: HOME_VENUE.id,
       notes: undefined,
     },
-    { id, timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone, createdAt: team.createdAt },
+    {
+      id,
+      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+      createdAt: new Date(Date.now() + (weekOffset - 3) * WEEK_MS).toISOString(),
+    },
   );
 }
 

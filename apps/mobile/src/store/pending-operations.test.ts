@@ -23,7 +23,7 @@ const markPollClosed = editMatch({ poll: buildPoll({ state: "closed" }) });
 const cancelMatch = (actions) => actions.cancelMatch("match-1");
 const deleteMatch = (actions) => actions.deleteMatch("match-1");
 
-it.each([
+test.each([
   ["a new opponent", ["update"], [renameOpponent]],
   ["a new kick-off", ["update"], [editMatch({ startsAt: "2027-01-30T10:30:00+01:00" })]],
   ["a switch to away", ["update"], [editMatch({ homeAway: "away" })]],
@@ -59,7 +59,7 @@ it.each([
   );
 });
 
-it.each([
+test.each([
   ["close", cancelMatch],
   ["delete", deleteMatch],
 ])("stores a %s with its secret, in the batch of its change", async (kind, applyChange) => {

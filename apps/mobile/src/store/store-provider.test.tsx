@@ -15,13 +15,13 @@ async function renderState(storage) {
   return result;
 }
 
-it("hydrates on mount", async () => {
+test("hydrates on mount", async () => {
   const state = await renderState(new FakeStorage());
 
   expect(state.current.hydration).toBe("ready");
 });
 
-it("retries a failed write until it succeeds", async () => {
+test("retries a failed write until it succeeds", async () => {
   const storage = new FakeStorage();
   const state = await renderState(storage);
   storage.isWriteFailing = true;

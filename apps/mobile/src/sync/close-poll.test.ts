@@ -4,7 +4,7 @@ import { startWithFakeServer } from "../../test/contract/fake-sync-harness";
 
 const POLL_ID = buildPoll().id;
 
-it("closes the poll on the server", async () => {
+test("closes the poll on the server", async () => {
   const { engine, server } = await startWithFakeServer();
 
   await engine.closePoll("match-1");
@@ -12,7 +12,7 @@ it("closes the poll on the server", async () => {
   expect(server.listPolls()).toMatchObject([{ closed: true }]);
 });
 
-it("resolves to the match with a vote that no event delivered", async () => {
+test("resolves to the match with a vote that no event delivered", async () => {
   const { engine, server } = await startWithFakeServer();
   server.isDroppingEvents = true;
   server.voteAsFamily(POLL_ID, "#7 Player 7", "unavailable");
@@ -26,14 +26,14 @@ it("resolves to the match with a vote that no event delivered", async () => {
   });
 });
 
-it("succeeds for a poll that has expired", async () => {
+test("succeeds for a poll that has expired", async () => {
   const { engine, server } = await startWithFakeServer();
   server.expirePoll(POLL_ID);
 
   expect(await engine.closePoll("match-1")).toMatchObject({ poll: { state: "expired" } });
 });
 
-it.each(["closed", "expired"])("needs no connection for a poll known to be %s", async (state) => {
+test.each(["closed", "expired"])("needs no connection for a poll known to be %s", async (state) => {
   const { engine, server } = await startWithFakeServer({
     matches: [buildPollingMatch({ poll: buildPoll({ state }) })],
   });
@@ -42,7 +42,7 @@ it.each(["closed", "expired"])("needs no connection for a poll known to be %s", 
   expect(await engine.closePoll("match-1")).toMatchObject({ poll: { state } });
 });
 
-it("leaves the poll open and queues nothing when it fails", async () => {
+test("leaves the poll open and queues nothing when it fails", async () => {
   const { engine, server, store, getMatch } = await startWithFakeServer();
   server.setOffline(true);
 

@@ -27,7 +27,7 @@ async function startWithMissedVote() {
 }
 
 describe("a live vote", () => {
-  it("becomes the player's family reply", async () => {
+  test("becomes the player's family reply", async () => {
     const { server, getMatch } = await startWithFakeServer();
 
     server.voteAsFamily(POLL_ID, "#7 Player 7", "available");
@@ -35,7 +35,7 @@ describe("a live vote", () => {
     expect(getMatch().replies).toEqual(PLAYER_7_AVAILABLE);
   });
 
-  it("writes one storage key", async () => {
+  test("writes one storage key", async () => {
     const { server, storage } = await startWithFakeServer();
     storage.writtenBatches.length = 0;
 
@@ -45,7 +45,7 @@ describe("a live vote", () => {
     expect(storage.writtenBatches).toEqual([["squadsheet/1/matches/match-1"]]);
   });
 
-  it("reaches only the match of its poll", async () => {
+  test("reaches only the match of its poll", async () => {
     const otherMatch = buildPollingMatch({
       id: "match-2",
       poll: buildPoll({ id: "b".repeat(22) }),
@@ -62,7 +62,7 @@ describe("a live vote", () => {
     ]);
   });
 
-  it("is not undone by an older list that arrives after it", async () => {
+  test("is not undone by an older list that arrives after it", async () => {
     const { server, engine, getMatch } = await startWithMissedVote();
     server.latencyMs = 500;
     void engine.refreshVotes("match-1");
@@ -75,7 +75,7 @@ describe("a live vote", () => {
 });
 
 describe("a missed vote", () => {
-  it("is fetched when the socket reconnects", async () => {
+  test("is fetched when the socket reconnects", async () => {
     const { server, getMatch } = await startWithFakeServer();
     server.setOffline(true);
     server.voteAsFamily(POLL_ID, "#7 Player 7", "available");
@@ -86,7 +86,7 @@ describe("a missed vote", () => {
     expect(getMatch().replies).toEqual(PLAYER_7_AVAILABLE);
   });
 
-  it("is fetched when it falls between the first request and the first join", async () => {
+  test("is fetched when it falls between the first request and the first join", async () => {
     const { server, storage, stop } = await startWithFakeServer();
     stop();
     server.latencyMs = 500;
@@ -100,7 +100,7 @@ describe("a missed vote", () => {
     expect(getMatch().replies).toEqual(PLAYER_7_AVAILABLE);
   });
 
-  it("is fetched on return to the foreground", async () => {
+  test("is fetched on return to the foreground", async () => {
     const { getMatch } = await startWithMissedVote();
 
     await returnToForeground();
@@ -108,7 +108,7 @@ describe("a missed vote", () => {
     expect(getMatch().replies).toEqual(PLAYER_7_AVAILABLE);
   });
 
-  it("is fetched within 30 s", async () => {
+  test("is fetched within 30 s", async () => {
     const { getMatch } = await startWithMissedVote();
 
     await jest.advanceTimersByTimeAsync(30_000);
@@ -116,7 +116,7 @@ describe("a missed vote", () => {
     expect(getMatch().replies).toEqual(PLAYER_7_AVAILABLE);
   });
 
-  it("is not fetched in the background", async () => {
+  test("is not fetched in the background", async () => {
     const { getMatch } = await startWithMissedVote();
 
     focusManager.setFocused(false);
@@ -125,7 +125,7 @@ describe("a missed vote", () => {
     expect(getMatch().replies).toEqual({});
   });
 
-  it("is fetched when the poll is closed elsewhere", async () => {
+  test("is fetched when the poll is closed elsewhere", async () => {
     const { server, getMatch } = await startWithMissedVote();
 
     server.closePoll(POLL_ID);
@@ -138,7 +138,7 @@ describe("a missed vote", () => {
     });
   });
 
-  it("is still fetched when the request after the closed event fails", async () => {
+  test("is still fetched when the request after the closed event fails", async () => {
     const { server, getMatch } = await startWithMissedVote();
     server.failureStatus = 503;
     server.closePoll(POLL_ID);
@@ -152,13 +152,13 @@ describe("a missed vote", () => {
 });
 
 describe("the connection", () => {
-  it("is live once the socket has joined", async () => {
+  test("is live once the socket has joined", async () => {
     const { engine } = await startWithFakeServer();
 
     expect(engine.statusStore.getState().connections).toEqual({ [POLL_ID]: "live" });
   });
 
-  it("is offline when the server is unreachable", async () => {
+  test("is offline when the server is unreachable", async () => {
     const { engine, server } = await startWithFakeServer();
 
     server.setOffline(true);
@@ -167,7 +167,7 @@ describe("the connection", () => {
     expect(engine.statusStore.getState().connections).toEqual({ [POLL_ID]: "offline" });
   });
 
-  it("is offline as soon as the device loses its network", async () => {
+  test("is offline as soon as the device loses its network", async () => {
     const { engine } = await startWithFakeServer();
 
     onlineManager.setOnline(false);
@@ -175,14 +175,14 @@ describe("the connection", () => {
     expect(engine.statusStore.getState().connections).toEqual({ [POLL_ID]: "offline" });
   });
 
-  it("is not opened for a published match", async () => {
+  test("is not opened for a published match", async () => {
     const { engine } = await startWithFakeServer({ matches: [buildPublishedMatch()] });
 
     expect(engine.statusStore.getState().connections).toEqual({});
   });
 });
 
-it("marks a poll that returns 404 as expired and keeps its replies", async () => {
+test("marks a poll that returns 404 as expired and keeps its replies", async () => {
   const { server, engine, getMatch } = await startWithFakeServer();
   server.voteAsFamily(POLL_ID, "#7 Player 7", "available");
   server.expirePoll(POLL_ID);
@@ -192,7 +192,7 @@ it("marks a poll that returns 404 as expired and keeps its replies", async () =>
   expect(getMatch()).toMatchObject({ poll: { state: "expired" }, replies: PLAYER_7_AVAILABLE });
 });
 
-it("keeps the replies and their last update time over an offline restart", async () => {
+test("keeps the replies and their last update time over an offline restart", async () => {
   const { server, storage, stop } = await startWithMissedVote();
   await jest.advanceTimersByTimeAsync(30_000);
   stop();
@@ -207,7 +207,7 @@ it("keeps the replies and their last update time over an offline restart", async
   });
 });
 
-it("finds on reconnect that the poll was closed in the meantime", async () => {
+test("finds on reconnect that the poll was closed in the meantime", async () => {
   const { server, getMatch } = await startWithFakeServer();
   server.setOffline(true);
   server.closePoll(POLL_ID);

@@ -26,7 +26,7 @@ describe("an operation that could not be sent", () => {
     return app;
   }
 
-  it.each([429, 500, 503])("is retried after a %i", async (status) => {
+  test.each([429, 500, 503])("is retried after a %i", async (status) => {
     const { server } = await cancelDuringOutage(status);
 
     await jest.advanceTimersByTimeAsync(2_000);
@@ -34,7 +34,7 @@ describe("an operation that could not be sent", () => {
     expect(server.listPolls()).toMatchObject([{ closed: true }]);
   });
 
-  it("is retried when the network returns", async () => {
+  test("is retried when the network returns", async () => {
     onlineManager.setOnline(false);
     const { server } = await cancelDuringOutage();
 
@@ -44,7 +44,7 @@ describe("an operation that could not be sent", () => {
     expect(server.listPolls()).toMatchObject([{ closed: true }]);
   });
 
-  it("is retried on return to the foreground", async () => {
+  test("is retried on return to the foreground", async () => {
     const { server } = await cancelDuringOutage();
 
     await returnToForeground();
@@ -52,7 +52,7 @@ describe("an operation that could not be sent", () => {
     expect(server.listPolls()).toMatchObject([{ closed: true }]);
   });
 
-  it("is retried at start-up", async () => {
+  test("is retried at start-up", async () => {
     const { server, storage, stop } = await cancelDuringOutage();
     stop();
 
@@ -62,7 +62,7 @@ describe("an operation that could not be sent", () => {
     expect(server.listPolls()).toMatchObject([{ closed: true }]);
   });
 
-  it("is retried when the socket reconnects", async () => {
+  test("is retried when the socket reconnects", async () => {
     const { server, actions } = await startWithFakeServer();
     server.setOffline(true);
     renameOpponent(actions, "City Youth");
@@ -74,7 +74,7 @@ describe("an operation that could not be sent", () => {
     expect(server.listPolls()).toMatchObject([{ opponent: "City Youth" }]);
   });
 
-  it("is retried with a delay that doubles up to 60 s", async () => {
+  test("is retried with a delay that doubles up to 60 s", async () => {
     const { server, actions } = await startWithFakeServer();
     const startTime = Date.now();
     const attemptSeconds = [];
@@ -89,7 +89,7 @@ describe("an operation that could not be sent", () => {
     expect([...new Set(attemptSeconds)]).toEqual([0, 2, 6, 14, 30, 62, 122, 182]);
   });
 
-  it("does not block another poll's operation with its 500", async () => {
+  test("does not block another poll's operation with its 500", async () => {
     const otherMatch = buildPollingMatch({
       id: "match-2",
       poll: buildPoll({ id: "b".repeat(22) }),
@@ -111,7 +111,7 @@ describe("an operation that could not be sent", () => {
 });
 
 describe("an update", () => {
-  it("is sent again for an edit made while it was in flight", async () => {
+  test("is sent again for an edit made while it was in flight", async () => {
     const { server, actions, store } = await startWithFakeServer();
     server.latencyMs = 500;
     renameOpponent(actions, "First edit");
@@ -124,7 +124,7 @@ describe("an update", () => {
     expect(store.getState().pendingOperations).toEqual({});
   });
 
-  it("does not drop a delete that replaced it in flight", async () => {
+  test("does not drop a delete that replaced it in flight", async () => {
     const { server, actions } = await startWithFakeServer();
     server.latencyMs = 500;
     renameOpponent(actions, "City Youth");
@@ -136,7 +136,7 @@ describe("an update", () => {
     expect(server.listPolls()).toEqual([]);
   });
 
-  it("is sent only after a new player's key is stored", async () => {
+  test("is sent only after a new player's key is stored", async () => {
     const { server, actions, storage } = await startWithFakeServer();
     storage.latencyMs = 500;
     let storedMatchAtRequest;
@@ -152,7 +152,7 @@ describe("an update", () => {
     );
   });
 
-  it("gives a restored player their key back, with the local reply intact", async () => {
+  test("gives a restored player their key back, with the local reply intact", async () => {
     const { server, actions, store, getMatch } = await startWithFakeServer();
     const [player] = store.getState().teams["team-1"].players;
     server.voteAsFamily(POLL_ID, "#1 Player 1", "available");
@@ -166,7 +166,7 @@ describe("an update", () => {
     expect(getMatch().replies["player-1"].family.answer).toBe("available");
   });
 
-  it("marks the poll closed on a 409, with its final votes", async () => {
+  test("marks the poll closed on a 409, with its final votes", async () => {
     const { server, actions, getMatch } = await startWithFakeServer();
     server.isDroppingEvents = true;
     server.voteAsFamily(POLL_ID, "#7 Player 7", "available");
@@ -181,7 +181,7 @@ describe("an update", () => {
     });
   });
 
-  it("marks the poll expired on a 404", async () => {
+  test("marks the poll expired on a 404", async () => {
     const { server, actions, getMatch } = await startWithFakeServer();
     server.expirePoll(POLL_ID);
 
@@ -192,7 +192,7 @@ describe("an update", () => {
   });
 });
 
-it("completes a delete on a 404 without a refusal", async () => {
+test("completes a delete on a 404 without a refusal", async () => {
   const { server, actions, store, engine } = await startWithFakeServer();
   server.expirePoll(POLL_ID);
 
@@ -205,7 +205,7 @@ it("completes a delete on a 404 without a refusal", async () => {
   ]);
 });
 
-it.each([403, 422])("ends an operation with one refusal on a %i", async (status) => {
+test.each([403, 422])("ends an operation with one refusal on a %i", async (status) => {
   const { server, actions, store, engine } = await startWithFakeServer();
   server.failureStatus = status;
 
@@ -216,7 +216,7 @@ it.each([403, 422])("ends an operation with one refusal on a %i", async (status)
   expect(store.getState().pendingOperations).toEqual({});
 });
 
-it("keeps the poll of a deleted match while the deletion cannot be stored", async () => {
+test("keeps the poll of a deleted match while the deletion cannot be stored", async () => {
   const { server, actions, storage } = await startWithFakeServer();
   storage.isWriteFailing = true;
 
@@ -226,7 +226,7 @@ it("keeps the poll of a deleted match while the deletion cannot be stored", asyn
   expect(server.listPolls()).toHaveLength(1);
 });
 
-it("deletes the server's polls after all data is deleted", async () => {
+test("deletes the server's polls after all data is deleted", async () => {
   const { server, actions } = await startWithFakeServer();
 
   await actions.deleteAllData();

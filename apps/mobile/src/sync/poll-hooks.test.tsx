@@ -54,7 +54,7 @@ async function renderSyncHook(useHook, match = buildPollingMatch()) {
   return { result, server, store };
 }
 
-it("does not render the hooks' caller again for another player's vote", async () => {
+test("does not render the hooks' caller again for another player's vote", async () => {
   const useEveryHook = jest.fn(function useHooks() {
     useStartPoll();
     useClosePoll();
@@ -74,7 +74,7 @@ it("does not render the hooks' caller again for another player's vote", async ()
   expect(useEveryHook).not.toHaveBeenCalled();
 });
 
-it("reports isStarting until the upload ends", async () => {
+test("reports isStarting until the upload ends", async () => {
   const { result, server } = await renderSyncHook(useStartPoll, buildMatch());
   server.isTimingOut = true;
 
@@ -85,14 +85,14 @@ it("reports isStarting until the upload ends", async () => {
   expect([wasStarting, result.current.isStarting]).toEqual([true, false]);
 });
 
-it("resolves a refresh to false while offline", async () => {
+test("resolves a refresh to false while offline", async () => {
   const { result, server } = await renderSyncHook(() => usePollSync("match-1"));
   await act(async () => server.setOffline(true));
 
   expect(await act(() => result.current.refreshVotes())).toBe(false);
 });
 
-it("follows the device's network state", async () => {
+test("follows the device's network state", async () => {
   const { result } = await renderSyncHook(() => usePollSync("match-1"));
   const [emitNetworkState] = addNetworkStateListener.mock.lastCall;
   const connections = [];
@@ -105,7 +105,7 @@ it("follows the device's network state", async () => {
   expect(connections).toEqual(["offline", "live"]);
 });
 
-it("refetches when the app becomes active", async () => {
+test("refetches when the app becomes active", async () => {
   const { server, store } = await renderSyncHook(useAppActions);
   const [, emitAppState] = AppState.addEventListener.mock.lastCall;
   emitAppState("background");
@@ -118,13 +118,13 @@ it("refetches when the app becomes active", async () => {
   expect(Object.keys(store.getState().matches["match-1"].replies)).toEqual(["player-7"]);
 });
 
-it("returns the family page's link", async () => {
+test("returns the family page's link", async () => {
   const { result } = await renderSyncHook(() => usePollLink(POLL_ID));
 
   expect(result.current).toBe("https://polls.example/p/a1B2c3D4e5F6g7H8i9J0kL");
 });
 
-it("exposes a refusal until it is dismissed", async () => {
+test("exposes a refusal until it is dismissed", async () => {
   const { result, server, store } = await renderSyncHook(useOperationRefusal);
   server.failureStatus = 403;
   store.getState().actions.cancelMatch("match-1");

@@ -21,13 +21,13 @@ function startWithReminders(records = {}, permission = "granted") {
   return startWithFakeServer({ settings: { isReminderEnabled: true }, ...records }, notifications);
 }
 
-it("schedules a reminder 24 h before the kick-off of a polling match", async () => {
+test("schedules a reminder 24 h before the kick-off of a polling match", async () => {
   const { notifications } = await startWithReminders();
 
   expect(notifications.reminders).toMatchObject([REMINDER]);
 });
 
-it.each([
+test.each([
   ["a draft", { matches: [buildMatch()] }, "granted"],
   [
     "a kick-off within 24 h",
@@ -42,7 +42,7 @@ it.each([
   expect(notifications.reminders).toEqual([]);
 });
 
-it("moves the reminder with the match", async () => {
+test("moves the reminder with the match", async () => {
   const { notifications, actions } = await startWithReminders();
 
   actions.updateMatch("match-1", (match) => ({ ...match, startsAt: "2027-01-30T12:00:00+01:00" }));
@@ -51,7 +51,7 @@ it("moves the reminder with the match", async () => {
   expect(notifications.reminders).toMatchObject([{ firesAt: "2027-01-29T11:00:00.000Z" }]);
 });
 
-it.each([
+test.each([
   [
     "publish",
     (actions) =>
@@ -74,7 +74,7 @@ it.each([
   expect(notifications.reminders).toEqual([]);
 });
 
-it("schedules the reminders of an imported backup", async () => {
+test("schedules the reminders of an imported backup", async () => {
   const { notifications, actions } = await startWithReminders({ matches: [] });
 
   await actions.replaceData(
@@ -89,7 +89,7 @@ it("schedules the reminders of an imported backup", async () => {
   expect(notifications.reminders).toMatchObject([REMINDER]);
 });
 
-it.each([
+test.each([
   ["in the system settings", () => returnToForeground()],
   ["with the reminder switch", (actions) => actions.updateSettings({ isReminderEnabled: true })],
 ])("schedules once the permission is granted %s", async (_, applyChange) => {
@@ -102,7 +102,7 @@ it.each([
   expect(notifications.reminders).toMatchObject([REMINDER]);
 });
 
-it("does not reschedule for a vote", async () => {
+test("does not reschedule for a vote", async () => {
   const { notifications, server, getMatch } = await startWithReminders();
   const replaceReminders = jest.spyOn(notifications, "replaceReminders");
 
@@ -112,7 +112,7 @@ it("does not reschedule for a vote", async () => {
   expect(replaceReminders).not.toHaveBeenCalled();
 });
 
-it("keeps the scheduled reminders when hydration fails", async () => {
+test("keeps the scheduled reminders when hydration fails", async () => {
   const { notifications, server, storage, stop } = await startWithReminders();
   stop();
   storage.isReadFailing = true;

@@ -11,7 +11,7 @@ import { flushPromises, startWithFakeServer } from "../../test/contract/fake-syn
 import { computeSha256Sync } from "../../test/fakes/node-crypto";
 
 describe("starting a poll", () => {
-  it("stores the match as polling before it resolves", async () => {
+  test("stores the match as polling before it resolves", async () => {
     const { engine, server, storage } = await startWithFakeServer({ matches: [buildMatch()] });
 
     const match = await engine.startPoll("match-1", { replyByDate: "2027-01-14" });
@@ -23,7 +23,7 @@ describe("starting a poll", () => {
     expect((await storage.readData()).matches).toEqual({ "match-1": match });
   });
 
-  it("uploads only active players' labels, random keys and the secret's hash", async () => {
+  test("uploads only active players' labels, random keys and the secret's hash", async () => {
     const players = [
       buildPlayer({ id: "mateo", displayName: "Mateo R.", shirtNumber: 7, position: "Wing" }),
       buildPlayer({ id: "inactive", active: false }),
@@ -48,7 +48,7 @@ describe("starting a poll", () => {
     ]);
   });
 
-  it("creates one poll for a double tap", async () => {
+  test("creates one poll for a double tap", async () => {
     const { engine, server } = await startWithFakeServer({ matches: [buildMatch()] });
 
     await Promise.all([engine.startPoll("match-1"), engine.startPoll("match-1")]);
@@ -56,7 +56,7 @@ describe("starting a poll", () => {
     expect(server.uploads).toHaveLength(1);
   });
 
-  it("keeps the first poll when the second tap follows a fast upload", async () => {
+  test("keeps the first poll when the second tap follows a fast upload", async () => {
     const { engine } = await startWithFakeServer({ matches: [buildMatch()] });
     const firstResult = await engine.startPoll("match-1");
 
@@ -65,7 +65,7 @@ describe("starting a poll", () => {
     expect(secondResult.poll.id).toBe(firstResult.poll.id);
   });
 
-  it.each([
+  test.each([
     ["offline", (server) => server.setOffline(true)],
     ["timing out", (server) => (server.isTimingOut = true)],
     ["refusing", (server) => (server.failureStatus = 422)],
@@ -90,7 +90,7 @@ describe("a change during the upload", () => {
     return app;
   }
 
-  it("reaches the new poll", async () => {
+  test("reaches the new poll", async () => {
     const { actions, server } = await startSlowUpload();
 
     actions.updateMatch("match-1", (match) => ({ ...match, opponent: "City Youth" }));
@@ -99,14 +99,17 @@ describe("a change during the upload", () => {
     expect(server.listPolls()).toMatchObject([{ opponent: "City Youth" }]);
   });
 
-  it.each(["deleteMatch", "cancelMatch"])("deletes the new poll when it is %s", async (action) => {
-    const { actions, server } = await startSlowUpload();
+  test.each(["deleteMatch", "cancelMatch"])(
+    "deletes the new poll when it is %s",
+    async (action) => {
+      const { actions, server } = await startSlowUpload();
 
-    actions[action]("match-1");
-    await jest.advanceTimersByTimeAsync(1_000);
+      actions[action]("match-1");
+      await jest.advanceTimersByTimeAsync(1_000);
 
-    expect(server.listPolls()).toEqual([]);
-  });
+      expect(server.listPolls()).toEqual([]);
+    },
+  );
 });
 
 describe("asking again", () => {
@@ -119,7 +122,7 @@ describe("asking again", () => {
   });
   const edit = (match) => ({ ...match, startsAt: "2027-01-23T10:30:00+01:00" });
 
-  it("applies the edit and clears the replies and their confirmations", async () => {
+  test("applies the edit and clears the replies and their confirmations", async () => {
     const { engine, getMatch } = await startWithFakeServer({ matches: [answeredMatch] });
 
     await engine.startPoll("match-1", { edit });
@@ -132,7 +135,7 @@ describe("asking again", () => {
     ]);
   });
 
-  it("replaces the old poll on the server", async () => {
+  test("replaces the old poll on the server", async () => {
     const { engine, server } = await startWithFakeServer({ matches: [answeredMatch] });
 
     const { poll } = await engine.startPoll("match-1", { edit });
@@ -143,7 +146,7 @@ describe("asking again", () => {
     ]);
   });
 
-  it("changes nothing when the upload fails", async () => {
+  test("changes nothing when the upload fails", async () => {
     const { engine, server, getMatch } = await startWithFakeServer({ matches: [answeredMatch] });
     const matchBefore = getMatch();
     server.setOffline(true);

@@ -27,7 +27,7 @@ afterEach(() => {
 });
 
 describe("a request", () => {
-  it("times out after 10 s without a response", async () => {
+  test("times out after 10 s without a response", async () => {
     const request = client.getVotes(OWNER);
     await once(httpServer, "request");
 
@@ -39,7 +39,7 @@ describe("a request", () => {
     });
   });
 
-  it("accepts a response just within 10 s", async () => {
+  test("accepts a response just within 10 s", async () => {
     const request = client.getVotes(OWNER);
     const [, response] = await once(httpServer, "request");
 
@@ -49,7 +49,7 @@ describe("a request", () => {
     expect(await request).toEqual([]);
   });
 
-  it("is unreachable when the connection is reset", async () => {
+  test("is unreachable when the connection is reset", async () => {
     httpServer.on("request", (request) => request.socket.destroy());
 
     await expect(client.getVotes(OWNER)).rejects.toMatchObject({
@@ -58,7 +58,7 @@ describe("a request", () => {
     });
   });
 
-  it.each([
+  test.each([
     [404, '{"code":"poll_not_found"}', "notFound"],
     [404, "<html>404 Not Found</html>", "unreachable"],
     [404, '{"message":"no route"}', "unreachable"],
@@ -86,7 +86,7 @@ describe("the socket", () => {
 
   afterEach(() => socketServer.engine.close());
 
-  it("is shared by all polls", async () => {
+  test("is shared by all polls", async () => {
     await Promise.all(
       [OWNER, OTHER_OWNER].map((owner) => subscribeToEvents(client, owner).waitFor("joined")),
     );
@@ -94,7 +94,7 @@ describe("the socket", () => {
     expect(socketServer.engine.clientsCount).toBe(1);
   });
 
-  it("closes with the last subscription", async () => {
+  test("closes with the last subscription", async () => {
     const events = subscribeToEvents(client, OWNER);
     await events.waitFor("joined");
     const [socket] = socketServer.sockets.sockets.values();
@@ -105,7 +105,7 @@ describe("the socket", () => {
     expect(reason).toBe("client namespace disconnect");
   });
 
-  it("opens again for a later subscription", async () => {
+  test("opens again for a later subscription", async () => {
     const firstEvents = subscribeToEvents(client, OWNER);
     await firstEvents.waitFor("joined");
     firstEvents.unsubscribe();
@@ -116,7 +116,7 @@ describe("the socket", () => {
     expect(events.names).toEqual(["joined"]);
   });
 
-  it("joins again after the server ends the connection", async () => {
+  test("joins again after the server ends the connection", async () => {
     const events = subscribeToEvents(client, OWNER);
     await events.waitFor("joined");
 
@@ -128,7 +128,7 @@ describe("the socket", () => {
     expect(events.names).toEqual(["joined", "disconnected", "joined"]);
   });
 
-  it("retries a refused join", async () => {
+  test("retries a refused join", async () => {
     isJoinAccepted.mockReturnValueOnce(false);
     const events = subscribeToEvents(client, OWNER);
     // Acknowledgements are ordered, so the refusal arrives before this one.
@@ -141,7 +141,7 @@ describe("the socket", () => {
   });
 });
 
-it.each(["https://polls.example", "https://polls.example/"])(
+test.each(["https://polls.example", "https://polls.example/"])(
   "builds the link for the base URL %s",
   (baseUrl) => {
     expect(buildPollLink(baseUrl, "a1B2")).toBe("https://polls.example/p/a1B2");

@@ -54,15 +54,15 @@ describe.each([
     owner = { pollId, ownerSecret: OWNER_SECRET };
   });
 
-  it("gives a poll an id of 22 alphanumeric characters", () => {
+  test("gives a poll an id of 22 alphanumeric characters", () => {
     expect(pollId).toMatch(/^[A-Za-z0-9]{22}$/);
   });
 
-  it("returns the uploaded details without the owner hash", async () => {
+  test("returns the uploaded details without the owner hash", async () => {
     expect(await client.getPoll(pollId)).toEqual({ ...DETAILS, id: pollId, closed: false });
   });
 
-  it.each([
+  test.each([
     ["no players", []],
     ["a duplicate key", [DETAILS.players[0], DETAILS.players[0]]],
     [
@@ -73,7 +73,7 @@ describe.each([
     await expect(createPoll({ players })).rejects.toMatchObject({ status: 422, code: "refused" });
   });
 
-  it("keeps the last vote of a player, with a later updatedAt", async () => {
+  test("keeps the last vote of a player, with a later updatedAt", async () => {
     const firstVote = await submitVote("key-7", "available");
 
     const { updatedAt } = await submitVote("key-7", "unavailable");
@@ -84,30 +84,30 @@ describe.each([
     expect(Date.parse(updatedAt)).toBeGreaterThan(Date.parse(firstVote.updatedAt));
   });
 
-  it("rejects a vote for an unknown player key", async () => {
+  test("rejects a vote for an unknown player key", async () => {
     await expect(submitVote("key-99")).rejects.toMatchObject({ status: 404 });
   });
 
-  it("lists a withdrawn vote as none", async () => {
+  test("lists a withdrawn vote as none", async () => {
     await withdrawVote(await submitVote("key-7"));
 
     expect(await client.getVotes(owner)).toMatchObject([{ playerKey: "key-7", answer: "none" }]);
   });
 
-  it("rejects the withdrawal of a vote that has changed", async () => {
+  test("rejects the withdrawal of a vote that has changed", async () => {
     const firstVote = await submitVote("key-7");
     await submitVote("key-7", "unavailable");
 
     await expect(withdrawVote(firstVote)).rejects.toMatchObject({ status: 412 });
   });
 
-  it("replaces the details on update", async () => {
+  test("replaces the details on update", async () => {
     await client.updatePoll(owner, { ...DETAILS, opponent: "City Youth" });
 
     expect(await client.getPoll(pollId)).toMatchObject({ opponent: "City Youth" });
   });
 
-  it("keeps only the votes of remaining keys on update", async () => {
+  test("keeps only the votes of remaining keys on update", async () => {
     const remainingVote = await submitVote("key-7");
     await submitVote("key-9");
 
@@ -116,7 +116,7 @@ describe.each([
     expect(await client.getVotes(owner)).toEqual([remainingVote]);
   });
 
-  it("returns the final votes from every close", async () => {
+  test("returns the final votes from every close", async () => {
     const vote = await submitVote("key-7");
 
     expect([await client.closePoll(owner), await client.closePoll(owner)]).toEqual([
@@ -125,13 +125,13 @@ describe.each([
     ]);
   });
 
-  it("reports a closed poll as closed", async () => {
+  test("reports a closed poll as closed", async () => {
     await client.closePoll(owner);
 
     expect(await client.getPoll(pollId)).toMatchObject({ closed: true });
   });
 
-  it.each([
+  test.each([
     ["a vote", () => submitVote("key-7")],
     ["an update", () => client.updatePoll(owner, DETAILS)],
   ])("rejects %s after the poll is closed", async (_name, sendRequest) => {
@@ -141,13 +141,13 @@ describe.each([
   });
 
   describe.each(["getVotes", "updatePoll", "closePoll", "deletePoll"])("%s", (method) => {
-    it("refuses a wrong secret", async () => {
+    test("refuses a wrong secret", async () => {
       await expect(
         client[method]({ pollId, ownerSecret: WRONG_SECRET }, DETAILS),
       ).rejects.toMatchObject({ status: 403, code: "refused" });
     });
 
-    it("does not find a deleted poll", async () => {
+    test("does not find a deleted poll", async () => {
       await client.deletePoll(owner);
 
       await expect(client[method](owner, DETAILS)).rejects.toMatchObject({
@@ -157,7 +157,7 @@ describe.each([
     });
   });
 
-  it("emits a vote to the poll's subscriber", async () => {
+  test("emits a vote to the poll's subscriber", async () => {
     const events = subscribeToEvents(client, owner);
     await events.waitFor("joined");
 
@@ -166,7 +166,7 @@ describe.each([
     expect(event).toEqual(vote);
   });
 
-  it("emits each event only to its own poll's subscriber", async () => {
+  test("emits each event only to its own poll's subscriber", async () => {
     const otherOwner = { ...owner, pollId: (await createPoll()).id };
     await subscribeToEvents(client, owner).waitFor("joined");
     const otherEvents = subscribeToEvents(client, otherOwner);
@@ -178,7 +178,7 @@ describe.each([
     expect(otherEvents.names).toEqual(["joined", "closed"]);
   });
 
-  it("emits nothing to a subscriber with a wrong secret", async () => {
+  test("emits nothing to a subscriber with a wrong secret", async () => {
     const otherOwner = { ...owner, pollId: (await createPoll()).id };
     const events = subscribeToEvents(client, { pollId, ownerSecret: WRONG_SECRET });
     const otherEvents = subscribeToEvents(client, otherOwner);

@@ -87,7 +87,7 @@ async function readExpiry(pollId) {
   return rows[0].expires_at.toISOString();
 }
 
-it("counts a vote before and a vote after it reconnects to a restarted server", async () => {
+test("counts a vote before and a vote after it reconnects to a restarted server", async () => {
   const { phone, pollId } = await startLivePoll();
   await server.stop();
   await waitForConnection(phone, "offline");
@@ -106,7 +106,7 @@ it("counts a vote before and a vote after it reconnects to a restarted server", 
   });
 });
 
-it("lets a 13th player vote in an open poll and keeps its 5 answers", async () => {
+test("lets a 13th player vote in an open poll and keeps its 5 answers", async () => {
   const { phone, pollId } = await startLivePoll();
   for (const shirtNumber of [1, 2, 3, 4, 5]) {
     await voteAsFamily(pollId, `#${shirtNumber} Player ${shirtNumber}`, "available");
@@ -127,7 +127,7 @@ it("lets a 13th player vote in an open poll and keeps its 5 answers", async () =
   expect(await createPollClient(server.url).getVotes({ pollId, ownerSecret })).toHaveLength(6);
 });
 
-it("keeps the poll of a match postponed by 14 days until 7 days after the new date", async () => {
+test("keeps the poll of a match postponed by 14 days until 7 days after the new date", async () => {
   const { phone, pollId } = await startLivePoll();
 
   phone.actions.updateMatch("match-1", (match) => ({
@@ -139,7 +139,7 @@ it("keeps the poll of a match postponed by 14 days until 7 days after the new da
   expect(await readExpiry(pollId)).toBe(`${addDaysToDate(MATCH_DATE, 21)}T10:00:00.000Z`);
 });
 
-it("deletes the poll of a team deleted offline, after a restart and a reconnect", async () => {
+test("deletes the poll of a team deleted offline, after a restart and a reconnect", async () => {
   const { phone, pollId } = await startLivePoll();
   network.setOffline(true);
   phone.actions.deleteTeam("team-1");
@@ -165,7 +165,7 @@ describe("publishing anyway", () => {
     return { phone, pollId };
   }
 
-  it("closes the link once back online", async () => {
+  test("closes the link once back online", async () => {
     const { phone, pollId } = await publishOffline();
     await expect(familyClient.getPoll(pollId)).resolves.toMatchObject({ closed: false });
 
@@ -177,7 +177,7 @@ describe("publishing anyway", () => {
     });
   });
 
-  it("keeps the call-up when a vote arrives before the link closes", async () => {
+  test("keeps the call-up when a vote arrives before the link closes", async () => {
     const { phone, pollId } = await publishOffline();
     const { callUp } = phone.getMatch();
     await voteAsFamily(pollId, "#1 Player 1", "unavailable");
@@ -189,7 +189,7 @@ describe("publishing anyway", () => {
   });
 });
 
-it("carries an open poll on to a new phone through a backup", async () => {
+test("carries an open poll on to a new phone through a backup", async () => {
   const { phone, pollId } = await startLivePoll();
   const backup = new TextEncoder().encode(serializeBackup(phone.store.getState()));
   phone.stop();

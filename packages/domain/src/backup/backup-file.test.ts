@@ -34,7 +34,7 @@ function buildFileText(changes) {
   return JSON.stringify({ ...FILE, ...changes });
 }
 
-it.each([
+test.each([
   ["as exported", TEXT],
   ["with a byte order mark", `\uFEFF${TEXT}`],
   ["indented with tabs", JSON.stringify(FILE, null, "\t")],
@@ -45,7 +45,7 @@ it.each([
   expect(parseBackup(Buffer.from(text))).toEqual(DATA);
 });
 
-it("reports a backup cut at any byte as truncated", () => {
+test("reports a backup cut at any byte as truncated", () => {
   const bytes = Buffer.from(TEXT);
 
   const codes = Array.from(bytes.keys(), (byteCount) => getErrorCode(bytes.subarray(0, byteCount)));
@@ -53,11 +53,11 @@ it("reports a backup cut at any byte as truncated", () => {
   expect(new Set(codes)).toEqual(new Set(["truncated"]));
 });
 
-it("recognises a truncated backup that has a byte order mark and indentation", () => {
+test("recognises a truncated backup that has a byte order mark and indentation", () => {
   expect(getErrorCode(`\uFEFF${JSON.stringify(FILE, null, 4)}`.slice(0, 500))).toBe("truncated");
 });
 
-it.each([
+test.each([
   ["another app's JSON", '{"format":"other","formatVersion":1,"teams":[]}'],
   ["a JSON array", "[]"],
   ["JSON null", "null"],
@@ -67,21 +67,21 @@ it.each([
   expect(getErrorCode(content)).toBe("notBackup");
 });
 
-it("reports a newer version, whatever its layout", () => {
+test("reports a newer version, whatever its layout", () => {
   expect(getErrorCode('{"format":"squadsheet-backup","formatVersion":2,"clubs":[]}')).toBe(
     "newerVersion",
   );
 });
 
-it("refuses a file over 50 MB", () => {
+test("refuses a file over 50 MB", () => {
   expect(getErrorCode(new ArrayBuffer(50 * 1024 * 1024 + 1))).toBe("tooLarge");
 });
 
-it("accepts a size of exactly 50 MB", () => {
+test("accepts a size of exactly 50 MB", () => {
   expect(() => assertBackupSize(50 * 1024 * 1024)).not.toThrow();
 });
 
-it.each([
+test.each([
   ["no matches list", { matches: undefined }],
   ["no settings", { settings: undefined }],
   [
@@ -103,7 +103,7 @@ it.each([
   expect(getErrorCode(buildFileText(changes))).toBe("invalidRecord");
 });
 
-it.each([
+test.each([
   ["team of a match", { matches: [buildMatch({ teamId: "constructor" })] }],
   ["venue of a match", { matches: [buildMatch({ venueId: "venue-9" })] }],
   ["default venue", { teams: [buildTeam({ defaultVenueId: "venue-9" })] }],
@@ -125,7 +125,7 @@ it.each([
   expect(getErrorCode(buildFileText(changes))).toBe("brokenReference");
 });
 
-it("accepts the reply of a deleted player", () => {
+test("accepts the reply of a deleted player", () => {
   const match = buildPollingMatch({ replies: { "player-99": buildFamilyReply("available") } });
 
   expect(parseBackup(Buffer.from(buildFileText({ matches: [match] }))).matches).toEqual({
@@ -133,7 +133,7 @@ it("accepts the reply of a deleted player", () => {
   });
 });
 
-it("exports an importable file while a venue is unreadable", () => {
+test("exports an importable file while a venue is unreadable", () => {
   const text = serializeBackup({ ...DATA, venues: {} });
 
   expect(parseBackup(Buffer.from(text)).matches).toEqual({

@@ -141,7 +141,7 @@ const appData = generateUniqueRecords(venue, 1)
   )
   .map(buildAppData);
 
-it("returns identical data from export then import", () => {
+test("returns identical data from export then import", () => {
   fc.assert(
     fc.property(appData, (data) => {
       expect(parseBackup(new TextEncoder().encode(serializeBackup(data)))).toEqual(data);

@@ -9,7 +9,7 @@ function matchPoint(x, y) {
 }
 
 describe("listVisibleTiles", () => {
-  it.each([
+  test.each([
     ["London", LONDON, { z: 6, x: 31, y: 21 }, 250.18, 72.1],
     ["Madrid", { lat: 40.4168, lng: -3.7038 }, { z: 6, x: 31, y: 24 }, 87.44, 33.8],
     ["Buenos Aires", { lat: -34.6037, lng: -58.3816 }, { z: 6, x: 21, y: 38 }, 158.99, 144.37],
@@ -19,7 +19,7 @@ describe("listVisibleTiles", () => {
     ]);
   });
 
-  it("covers the viewport", () => {
+  test("covers the viewport", () => {
     expect(listVisibleTiles(CAMERA, VIEWPORT).map(({ key }) => key)).toEqual([
       "6/31/20",
       "6/32/20",
@@ -28,14 +28,14 @@ describe("listVisibleTiles", () => {
     ]);
   });
 
-  it("magnifies the last zoom level", () => {
+  test("magnifies the last zoom level", () => {
     expect(listVisibleTiles({ center: LONDON, zoom: 7 }, VIEWPORT)[0]).toMatchObject({
       tile: { z: 6, x: 31, y: 21 },
       size: 512,
     });
   });
 
-  it("wraps at the antimeridian and stops at the pole", () => {
+  test("wraps at the antimeridian and stops at the pole", () => {
     const tiles = listVisibleTiles({ center: { lat: 90, lng: -180 }, zoom: 6 }, VIEWPORT);
 
     expect(tiles.map(({ tile }) => tile)).toEqual([
@@ -46,7 +46,7 @@ describe("listVisibleTiles", () => {
 });
 
 describe("projectToViewport", () => {
-  it("projects across the antimeridian", () => {
+  test("projects across the antimeridian", () => {
     const camera = { center: { lat: 0, lng: 179 }, zoom: 6 };
 
     expect(projectToViewport({ lat: 0, lng: -179 }, camera, VIEWPORT)).toEqual(
@@ -56,13 +56,13 @@ describe("projectToViewport", () => {
 });
 
 describe("panCamera", () => {
-  it("moves the content by the translation", () => {
+  test("moves the content by the translation", () => {
     const camera = panCamera(CAMERA, { x: 40, y: -30 }, VIEWPORT);
 
     expect(projectToViewport(LONDON, camera, VIEWPORT)).toEqual(matchPoint(220, 70));
   });
 
-  it("stops at the top of the world", () => {
+  test("stops at the top of the world", () => {
     const camera = panCamera(CAMERA, { x: 0, y: 99_999 }, VIEWPORT);
 
     expect(projectToViewport({ ...LONDON, lat: 90 }, camera, VIEWPORT)).toEqual(matchPoint(180, 0));
@@ -70,13 +70,13 @@ describe("panCamera", () => {
 });
 
 describe("zoomCamera", () => {
-  it("keeps the focal point fixed", () => {
+  test("keeps the focal point fixed", () => {
     const camera = zoomCamera(CAMERA, 0.5, { x: 80, y: 0 }, VIEWPORT);
 
     expect(projectToViewport(LONDON, camera, VIEWPORT)).toEqual(matchPoint(130, 50));
   });
 
-  it.each([
+  test.each([
     [1000, 7],
     [0.001, 1],
   ])("limits a scale of %d to zoom %i", (scale, expectedZoom) => {

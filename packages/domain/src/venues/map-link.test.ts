@@ -2,7 +2,7 @@ import { buildVenue } from "../../test/factories";
 import { buildMapLink, needsLinkConfirmation } from "./map-link";
 
 describe("buildMapLink", () => {
-  it("links to the coordinates", () => {
+  test("links to the coordinates", () => {
     const venue = buildVenue({ coordinates: { lat: 51.5549, lng: -0.0218 } });
 
     expect(buildMapLink(venue)).toBe(
@@ -10,7 +10,7 @@ describe("buildMapLink", () => {
     );
   });
 
-  it("rounds to six decimals without exponent notation", () => {
+  test("rounds to six decimals without exponent notation", () => {
     const venue = buildVenue({ coordinates: { lat: 51.47781234567, lng: -1e-7 } });
 
     expect(buildMapLink(venue)).toBe(
@@ -18,7 +18,7 @@ describe("buildMapLink", () => {
     );
   });
 
-  it("returns the pasted link unchanged when there are no coordinates", () => {
+  test("returns the pasted link unchanged when there are no coordinates", () => {
     const venue = buildVenue({
       coordinates: undefined,
       mapUrl: "https://maps.app.goo.gl/AbC123?g_st=iw",
@@ -27,7 +27,7 @@ describe("buildMapLink", () => {
     expect(buildMapLink(venue)).toBe("https://maps.app.goo.gl/AbC123?g_st=iw");
   });
 
-  it("searches for the name and address when there is no pasted link", () => {
+  test("searches for the name and address when there is no pasted link", () => {
     const venue = buildVenue({ coordinates: undefined, name: "Campo A&B", address: "Peña 3" });
 
     expect(buildMapLink(venue)).toBe(
@@ -35,7 +35,7 @@ describe("buildMapLink", () => {
     );
   });
 
-  it("encodes the characters that chat apps format or cut off", () => {
+  test("encodes the characters that chat apps format or cut off", () => {
     const venue = buildVenue({ coordinates: undefined, name: "*Rec* (St.)", address: "" });
 
     expect(buildMapLink(venue)).toBe(
@@ -45,21 +45,21 @@ describe("buildMapLink", () => {
 });
 
 describe("needsLinkConfirmation", () => {
-  it("is false for a venue with coordinates", () => {
+  test("is false for a venue with coordinates", () => {
     expect(needsLinkConfirmation(buildVenue())).toBe(false);
   });
 
-  it("is true for an address search", () => {
+  test("is true for an address search", () => {
     expect(needsLinkConfirmation(buildVenue({ coordinates: undefined }))).toBe(true);
   });
 
-  it("is true for a pasted link without coordinates", () => {
+  test("is true for a pasted link without coordinates", () => {
     const venue = buildVenue({ coordinates: undefined, mapUrl: "https://maps.app.goo.gl/AbC123" });
 
     expect(needsLinkConfirmation(venue)).toBe(true);
   });
 
-  it("is false after the coach has confirmed the link", () => {
+  test("is false after the coach has confirmed the link", () => {
     expect(
       needsLinkConfirmation(buildVenue({ coordinates: undefined, isLinkConfirmed: true })),
     ).toBe(false);

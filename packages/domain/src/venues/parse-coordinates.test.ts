@@ -5,7 +5,7 @@ import { parseCoordinates } from "../index";
 import { buildMapLink } from "./map-link";
 
 describe("parseCoordinates", () => {
-  it.each([
+  test.each([
     ["51.5549, -0.0218", 51.5549, -0.0218],
     ["51.5549,-0.0218", 51.5549, -0.0218],
     [" (51.5549\t−0.0218)\n", 51.5549, -0.0218],
@@ -31,7 +31,7 @@ describe("parseCoordinates", () => {
     expect(parseCoordinates(text)).toEqual({ lat, lng });
   });
 
-  it.each([
+  test.each([
     [
       "https://www.google.com/maps/place/Pitch/@52.1,0.9,11z/data=!8m2!3d52.2053!4d0.1218",
       52.2053,
@@ -82,7 +82,7 @@ describe("parseCoordinates", () => {
     expect(parseCoordinates(text)).toEqual({ lat, lng });
   });
 
-  it.each([
+  test.each([
     ["an empty text", ""],
     ["a short link", "https://maps.app.goo.gl/a1B2c3"],
     ["an address", "Mill Lane 12, 3"],
@@ -111,7 +111,7 @@ describe("parseCoordinates", () => {
     expect(parseCoordinates(text)).toBeNull();
   });
 
-  it("reads back the link of any venue", () => {
+  test("reads back the link of any venue", () => {
     const createDegrees = (limit) =>
       fc.integer({ min: -limit * 1e6, max: limit * 1e6 }).map((value) => value / 1e6);
     const coordinatesArbitrary = fc

@@ -32,7 +32,7 @@ describe.each([
   ["listed", searchListedNames],
   ["saved", searchSavedNames],
 ])("searchVenues over %s venues", (_, searchNames) => {
-  it.each([
+  test.each([
     ["BERNABEU", "Estadio Santiago Bernabéu"],
     ["bröndby", "Brøndby Stadion"],
     ["siro meazza", "Stadio Giuseppe Meazza (San Siro)"],
@@ -44,13 +44,13 @@ describe.each([
     expect(searchNames(query, [buildRow("Anfield"), buildRow(name)])).toEqual([name]);
   });
 
-  it("requires every word, in the name or the address", () => {
+  test("requires every word, in the name or the address", () => {
     const rows = [buildRow("Town Park", "Leeds"), buildRow("City Park", "York")];
 
     expect(searchNames("york park", rows)).toEqual(["City Park"]);
   });
 
-  it("ranks the full name, then a whole word, then a prefix, then the address", () => {
+  test("ranks the full name, then a whole word, then a prefix, then the address", () => {
     const rows = [
       buildRow("Rec", "Mill Lane"),
       buildRow("Millfield"),
@@ -61,7 +61,7 @@ describe.each([
     expect(searchNames("mill", rows)).toEqual(["Mill", "Old Mill", "Millfield", "Rec"]);
   });
 
-  it("ranks equal matches by distance", () => {
+  test("ranks equal matches by distance", () => {
     const rows = [
       buildRow("Park A", "", MADRID),
       buildRow("Park B", "", LONDON),
@@ -71,13 +71,13 @@ describe.each([
     expect(searchNames("park", rows, LEEDS)).toEqual(["Park C", "Park B", "Park A"]);
   });
 
-  it("ranks a better match above a nearer one", () => {
+  test("ranks a better match above a nearer one", () => {
     const rows = [buildRow("Rec", "Park Road", LEEDS), buildRow("Retiro Park", "", MADRID)];
 
     expect(searchNames("park", rows, LEEDS)).toEqual(["Retiro Park", "Rec"]);
   });
 
-  it("measures distance across the antimeridian", () => {
+  test("measures distance across the antimeridian", () => {
     const rows = [
       buildRow("Park A", "", { lat: -17, lng: 175 }),
       buildRow("Park B", "", { lat: -17, lng: -179.9 }),
@@ -86,24 +86,24 @@ describe.each([
     expect(searchNames("park", rows, { lat: -17, lng: 179.9 })).toEqual(["Park B", "Park A"]);
   });
 
-  it("orders by distance for an empty query", () => {
+  test("orders by distance for an empty query", () => {
     expect(searchNames(" ", [buildRow("Far", "", MADRID), buildRow("Near")], LEEDS)).toEqual([
       "Near",
       "Far",
     ]);
   });
 
-  it("returns nothing when a word has no match", () => {
+  test("returns nothing when a word has no match", () => {
     expect(searchNames("anfield qzx", [buildRow("Anfield")])).toEqual([]);
   });
 });
 
 describe("searchVenues", () => {
-  it("hides archived venues", () => {
+  test("hides archived venues", () => {
     expect(searchVenues("", { savedVenues: [buildVenue({ archived: true })] }).saved).toEqual([]);
   });
 
-  it("omits a listed venue that is already saved", () => {
+  test("omits a listed venue that is already saved", () => {
     const row = buildRow("Anfield");
 
     expect(
@@ -111,17 +111,17 @@ describe("searchVenues", () => {
     ).toEqual([]);
   });
 
-  it("suggests the three nearest listed venues for an empty query", () => {
+  test("suggests the three nearest listed venues for an empty query", () => {
     const rows = [50, 51, 52, 53].map((lat) => buildRow(`Park ${lat}`, "", { lat, lng: 0 }));
 
     expect(searchListedNames("", rows, LEEDS)).toEqual(["Park 53", "Park 52", "Park 51"]);
   });
 
-  it("suggests no listed venue without a query or an origin", () => {
+  test("suggests no listed venue without a query or an origin", () => {
     expect(searchListedNames("", [buildRow("Anfield")])).toEqual([]);
   });
 
-  it("returns the first 20 results of a linear scan", () => {
+  test("returns the first 20 results of a linear scan", () => {
     const textArbitrary = fc.string({ unit: fc.constantFrom("a", "b", "ab", " "), maxLength: 6 });
     const textsArbitrary = fc.array(fc.tuple(textArbitrary, textArbitrary), {
       minLength: 40,

@@ -5,7 +5,7 @@ function parseForm(overrides) {
 }
 
 describe("venueFormSchema", () => {
-  it("stores the coordinates of a link", () => {
+  test("stores the coordinates of a link", () => {
     expect(parseForm({ location: "https://maps.apple.com/?ll=48.8414,2.253" }).data).toEqual({
       name: "Rec",
       address: "",
@@ -13,7 +13,7 @@ describe("venueFormSchema", () => {
     });
   });
 
-  it.each([
+  test.each([
     "https://maps.app.goo.gl/a1B2c3",
     "Village Rec\nhttps://maps.app.goo.gl/a1B2c3 ",
     "Https://maps.app.goo.gl/a1B2c3",
@@ -26,14 +26,14 @@ describe("venueFormSchema", () => {
     });
   });
 
-  it("accepts an address alone", () => {
+  test("accepts an address alone", () => {
     expect(parseForm({ address: " Mill\nLane " }).data).toEqual({
       name: "Rec",
       address: "Mill Lane",
     });
   });
 
-  it.each([
+  test.each([
     ["an empty name", { name: " ", address: "Mill Lane" }, "name", "nameRequired"],
     ["neither an address nor a location", {}, "location", "locationRequired"],
     ["coordinates out of range", { location: "95.0, 10.0" }, "location", "locationInvalid"],
@@ -56,7 +56,7 @@ describe("venueFormSchema", () => {
     ]);
   });
 
-  it("reads back a saved venue with whole degrees", () => {
+  test("reads back a saved venue with whole degrees", () => {
     const venue = { name: "Rec", address: "", coordinates: { lat: 51, lng: -1 } };
 
     expect(venueFormSchema.parse(getVenueFormValues(venue))).toEqual(venue);

@@ -10,13 +10,13 @@ const ROW = {
 };
 
 describe("the venue index", () => {
-  it("rejects a truncated asset", () => {
+  test("rejects a truncated asset", () => {
     expect(() => openVenueIndex(encodeVenueIndex([ROW]).slice(0, -1))).toThrow(
       "exceeds the table length",
     );
   });
 
-  it("exports its rows as CSV in which a formula stays text", () => {
+  test("exports its rows as CSV in which a formula stays text", () => {
     expect(formatVenueListCsv(openVenueIndex(encodeVenueIndex([ROW])))).toBe(
       `name,address,country_code,latitude,longitude,source\r\n"'=Peña","Mill Lane, York",GB,53.95763,-1.08271,osm`,
     );

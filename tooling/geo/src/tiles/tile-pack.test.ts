@@ -21,15 +21,15 @@ async function readPixelColor(coordinates, z, colorScheme) {
 }
 
 describe("the committed tile pack", () => {
-  it("is at most 8 MB", () => {
+  test("is at most 8 MB", () => {
     expect(pack.length).toBeLessThanOrEqual(8_000_000);
   });
 
-  it.each([0, 1, 2, 3, 4, 5, 6])("shows the Sahara as land at zoom %i", async (zoom) => {
+  test.each([0, 1, 2, 3, 4, 5, 6])("shows the Sahara as land at zoom %i", async (zoom) => {
     expect(await readPixelColor({ lat: 26, lng: 3 }, zoom, "light")).toBe("#ebebde");
   });
 
-  it.each([
+  test.each([
     ["the Bay of Biscay", "light", { lat: 45, lng: -4 }, "#c3dbee"],
     ["the Bay of Biscay", "dark", { lat: 45, lng: -4 }, "#16283d"],
     ["Lake Michigan", "light", { lat: 43.8, lng: -87.35 }, "#c3dbee"],

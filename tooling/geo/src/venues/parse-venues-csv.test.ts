@@ -4,7 +4,7 @@ const HEADER = "name,address,country_code,latitude,longitude,source";
 const ROW = "Campo Peña,Mill Lane,ES,40.5,-3.25,osm";
 
 describe("parseVenuesCsv", () => {
-  it.each([
+  test.each([
     ["commas", `${HEADER}\n${ROW}\n`],
     ["a byte order mark, CRLF and empty rows", `\uFEFF${HEADER}\r\n\r\n${ROW}\r\n,,,,,\r\n`],
     ["mixed line ends", `${HEADER}\n${ROW}\r\n\r\n`],
@@ -29,7 +29,7 @@ describe("parseVenuesCsv", () => {
     ]);
   });
 
-  it.each([
+  test.each([
     [
       "a missing column",
       "name,address,country_code,latitude,source",

@@ -6,11 +6,11 @@ describe("the venue list", () => {
   const venues = readVenues();
   const index = openVenueIndex(encodeVenueIndex(venues));
 
-  it("has at least 300 venues", () => {
+  test("has at least 300 venues", () => {
     expect(venues.length).toBeGreaterThanOrEqual(300);
   });
 
-  it.each([
+  test.each([
     ["santiago bernabeu", "Estadio Santiago Bernabéu"],
     ["wembley stadium", "Wembley Stadium"],
     ["meazza san siro", "Stadio Giuseppe Meazza (San Siro)"],

@@ -1,7 +1,7 @@
 import { listCredits } from "./source-credits";
 
 describe("listCredits", () => {
-  it("credits each source of merged rows once", () => {
+  test("credits each source of merged rows once", () => {
     const credits = listCredits(["wikidata+osm", "wikidata"]);
 
     expect(credits.map((credit) => credit.attribution)).toEqual([
@@ -10,7 +10,7 @@ describe("listCredits", () => {
     ]);
   });
 
-  it("has no entry for the starter list", () => {
+  test("has no entry for the starter list", () => {
     expect(listCredits(["starter"])).toEqual([]);
   });
 });

@@ -8,11 +8,11 @@ jest.mock("expo-crypto", () => ({
 }));
 
 describe("nativeCrypto", () => {
-  it("encodes each random byte as two hex digits", () => {
+  test("encodes each random byte as two hex digits", () => {
     expect(nativeCrypto.createRandomHex(3)).toBe("0582ff");
   });
 
-  it("computes SHA-256", async () => {
+  test("computes SHA-256", async () => {
     expect(await nativeCrypto.computeSha256("abc")).toBe(
       "ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad",
     );

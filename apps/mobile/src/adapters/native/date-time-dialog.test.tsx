@@ -26,7 +26,7 @@ beforeEach(() => {
 });
 
 describe("DateTimeDialog", () => {
-  it("opens a 24-hour dialog at the wall-clock value", () => {
+  test("opens a 24-hour dialog at the wall-clock value", () => {
     expect(getDialogOptions()).toMatchObject({
       mode: "time",
       is24Hour: true,
@@ -35,25 +35,25 @@ describe("DateTimeDialog", () => {
     });
   });
 
-  it("confirms the selection as a wall-clock value", () => {
+  test("confirms the selection as a wall-clock value", () => {
     getDialogOptions().onValueChange({}, new Date("2000-01-01T09:05:00Z"));
 
     expect(PROPS.onConfirm).toHaveBeenCalledWith("09:05");
   });
 
-  it.each(["onDismiss", "onError"])("cancels after %s", (callbackName) => {
+  test.each(["onDismiss", "onError"])("cancels after %s", (callbackName) => {
     getDialogOptions()[callbackName]();
 
     expect(PROPS.onCancel).toHaveBeenCalledTimes(1);
   });
 
-  it("does not reopen the dialog on a re-render", () => {
+  test("does not reopen the dialog on a re-render", () => {
     screen.rerender(<DateTimeDialog {...PROPS} onConfirm={jest.fn()} />);
 
     expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
   });
 
-  it("dismisses the dialog on unmount", () => {
+  test("dismisses the dialog on unmount", () => {
     screen.unmount();
 
     expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith("time");

@@ -29,7 +29,7 @@ beforeEach(async () => {
 });
 
 describe("DateTimeSheet", () => {
-  it("shows a calendar at the wall-clock value", () => {
+  test("shows a calendar at the wall-clock value", () => {
     renderSheet();
 
     expect(getPickerProps()).toMatchObject({
@@ -39,13 +39,13 @@ describe("DateTimeSheet", () => {
     });
   });
 
-  it("shows wheels on a screen that is narrower than the calendar", () => {
+  test("shows wheels on a screen that is narrower than the calendar", () => {
     renderSheet({ width: 320 });
 
     expect(getPickerProps().display).toBe("spinner");
   });
 
-  it("confirms the selection on Done", () => {
+  test("confirms the selection on Done", () => {
     const { onConfirm } = renderSheet();
     act(() => getPickerProps().onValueChange({}, new Date("2027-10-31T12:00:00Z")));
 
@@ -54,7 +54,7 @@ describe("DateTimeSheet", () => {
     expect(onConfirm.mock.calls).toEqual([["2027-10-31"]]);
   });
 
-  it("cancels when the sheet is closed", () => {
+  test("cancels when the sheet is closed", () => {
     const { onCancel } = renderSheet();
 
     fireEvent.press(screen.getByRole("button", { name: "Close" }));
@@ -62,7 +62,7 @@ describe("DateTimeSheet", () => {
     expect(onCancel).toHaveBeenCalledTimes(1);
   });
 
-  it.each([
+  test.each([
     ["en", "en_GB"],
     ["de", "de_DE"],
   ])(
@@ -76,7 +76,7 @@ describe("DateTimeSheet", () => {
     },
   );
 
-  it("follows dark mode", () => {
+  test("follows dark mode", () => {
     useColorScheme.mockReturnValue("dark");
 
     renderSheet();

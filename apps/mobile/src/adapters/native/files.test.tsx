@@ -30,26 +30,26 @@ afterEach(() => {
 });
 
 describe("pickFile", () => {
-  it("resolves to null when the picker is dismissed", async () => {
+  test("resolves to null when the picker is dismissed", async () => {
     getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
     expect(await nativeFiles.pickFile()).toBeNull();
   });
 
-  it("reports the original name and the size of the copy", async () => {
+  test("reports the original name and the size of the copy", async () => {
     mockPickedFile("Zoë");
 
     expect(await nativeFiles.pickFile()).toMatchObject({ name: "roster.csv", byteCount: 4 });
   });
 
-  it("reads the file's bytes", async () => {
+  test("reads the file's bytes", async () => {
     mockPickedFile("Zoë");
     const pickedFile = await nativeFiles.pickFile();
 
     expect([...(await pickedFile.readBytes())]).toEqual([0x5a, 0x6f, 0xc3, 0xab]);
   });
 
-  it("deletes the copy after reading it", async () => {
+  test("deletes the copy after reading it", async () => {
     const cachedCopy = mockPickedFile("Zoë");
     const pickedFile = await nativeFiles.pickFile();
 
@@ -60,7 +60,7 @@ describe("pickFile", () => {
 });
 
 describe("shareFile", () => {
-  it("shares a file with the given name and MIME type", async () => {
+  test("shares a file with the given name and MIME type", async () => {
     await nativeFiles.shareFile(BACKUP_FILE);
 
     expect(shareAsync).toHaveBeenLastCalledWith(expect.stringMatching(/^file:.*\/backup\.json$/), {
@@ -68,13 +68,13 @@ describe("shareFile", () => {
     });
   });
 
-  it("keeps the text readable after the sheet closes", async () => {
+  test("keeps the text readable after the sheet closes", async () => {
     await nativeFiles.shareFile(BACKUP_FILE);
 
     expect(await getSharedFile().text()).toBe('{"name":"Zoë"}');
   });
 
-  it("deletes the previously shared file", async () => {
+  test("deletes the previously shared file", async () => {
     await nativeFiles.shareFile(BACKUP_FILE);
     const previousFile = getSharedFile();
 
@@ -85,7 +85,7 @@ describe("shareFile", () => {
 });
 
 describe("deleteCachedFiles", () => {
-  it("deletes picked and shared files", async () => {
+  test("deletes picked and shared files", async () => {
     const cachedCopy = mockPickedFile("Zoë");
     await nativeFiles.pickFile();
     await nativeFiles.shareFile(BACKUP_FILE);
@@ -95,7 +95,7 @@ describe("deleteCachedFiles", () => {
     expect([cachedCopy.exists, getSharedFile().exists]).toEqual([false, false]);
   });
 
-  it("logs a failed deletion instead of throwing", async () => {
+  test("logs a failed deletion instead of throwing", async () => {
     await nativeFiles.shareFile(BACKUP_FILE);
     const warnSpy = jest.spyOn(console, "warn").mockImplementation(() => {});
     jest.spyOn(Directory.prototype, "delete").mockImplementation(() => {

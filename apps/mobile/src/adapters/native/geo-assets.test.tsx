@@ -12,7 +12,7 @@ function mockDownload(localUri) {
 }
 
 describe("nativeGeoAssets", () => {
-  it("reads the local copy of an asset", async () => {
+  test("reads the local copy of an asset", async () => {
     mockDownload("file:///cache/venues.db");
 
     expect(String(await nativeGeoAssets.readVenueIndex())).toBe(
@@ -20,7 +20,7 @@ describe("nativeGeoAssets", () => {
     );
   });
 
-  it("rejects when an asset has no local copy", async () => {
+  test("rejects when an asset has no local copy", async () => {
     mockDownload(null);
 
     await expect(nativeGeoAssets.readTilePack()).rejects.toThrow('Asset "tiles" has no localUri');

@@ -10,13 +10,13 @@ jest.mock("expo-notifications", () => ({ setNotificationHandler: jest.fn() }));
 jest.mock("react-native-maps", () => ({}));
 
 describe("nativeAdapters", () => {
-  it("has the platform's own date and time picker", () => {
+  test("has the platform's own date and time picker", () => {
     expect(nativeAdapters.DateTimePicker).toBe(
       Platform.select({ ios: DateTimeSheet, android: DateTimeDialog }),
     );
   });
 
-  it("has a native map on iOS only", () => {
+  test("has a native map on iOS only", () => {
     expect(nativeAdapters.NativeMap).toEqual(
       Platform.select({ ios: expect.any(Function), android: null }),
     );

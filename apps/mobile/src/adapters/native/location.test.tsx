@@ -13,7 +13,7 @@ jest.mock("expo-location", () => ({
 }));
 
 describe("nativeLocation", () => {
-  it.each([
+  test.each([
     ["denied", true],
     ["undetermined", false],
     ["granted", false],
@@ -24,14 +24,14 @@ describe("nativeLocation", () => {
     expect(await nativeLocation.isPermissionDenied()).toBe(expected);
   });
 
-  it("trusts a denial while services are off only on Android", async () => {
+  test("trusts a denial while services are off only on Android", async () => {
     Location.getForegroundPermissionsAsync.mockResolvedValue({ status: "denied" });
     Location.hasServicesEnabledAsync.mockResolvedValue(false);
 
     expect(await nativeLocation.isPermissionDenied()).toBe(Platform.OS === "android");
   });
 
-  it("does not read an expired one-time grant as a denial", async () => {
+  test("does not read an expired one-time grant as a denial", async () => {
     Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
     await nativeLocation.requestPermission();
     Location.getForegroundPermissionsAsync.mockResolvedValue({
@@ -42,7 +42,7 @@ describe("nativeLocation", () => {
     expect(await nativeLocation.isPermissionDenied()).toBe(false);
   });
 
-  it("reports a denial after the first refused prompt", async () => {
+  test("reports a denial after the first refused prompt", async () => {
     Location.hasServicesEnabledAsync.mockResolvedValue(true);
     Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
     await nativeLocation.requestPermission();
@@ -54,13 +54,13 @@ describe("nativeLocation", () => {
     expect(await nativeLocation.isPermissionDenied()).toBe(true);
   });
 
-  it("returns the answer to the foreground prompt", async () => {
+  test("returns the answer to the foreground prompt", async () => {
     Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
 
     expect(await nativeLocation.requestPermission()).toBe(true);
   });
 
-  it.each([
+  test.each([
     [12, 12],
     [null, Infinity],
   ])("converts a position with the accuracy %s", async (accuracy, accuracyMeters) => {

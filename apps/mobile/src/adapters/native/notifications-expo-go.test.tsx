@@ -5,7 +5,7 @@ jest.mock("expo-notifications/build/NotificationChannelManager", () => ({}));
 jest.mock("expo-notifications/build/NotificationChannelGroupManager", () => ({}));
 
 // In Expo Go on Android, expo-notifications throws from every push API.
-it("loads the notifications adapter in Expo Go", () => {
+test("loads the notifications adapter in Expo Go", () => {
   jest.spyOn(console, "warn").mockImplementation(() => {});
 
   expect(() => require("./notifications")).not.toThrow();

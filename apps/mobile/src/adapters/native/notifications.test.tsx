@@ -53,7 +53,7 @@ function collectPresses() {
 beforeEach(() => jest.clearAllMocks());
 
 describe("permission", () => {
-  it.each([
+  test.each([
     ["a grant", "granted", { status: "granted", granted: true, canAskAgain: true }],
     ["iOS before the prompt", "undetermined", { status: "undetermined", canAskAgain: true }],
     ["Android 13 before the prompt", "undetermined", { status: "denied", canAskAgain: true }],
@@ -69,11 +69,11 @@ describe("permission", () => {
     expect(await nativeNotifications.getPermission()).toBe(expectedStatus);
   });
 
-  it("returns the answer to the prompt", async () => {
+  test("returns the answer to the prompt", async () => {
     expect(await nativeNotifications.requestPermission()).toBe("granted");
   });
 
-  it("creates the channel for the prompt on Android only", async () => {
+  test("creates the channel for the prompt on Android only", async () => {
     await nativeNotifications.requestPermission();
 
     expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual(EXPECTED_CHANNEL_CALLS);
@@ -81,7 +81,7 @@ describe("permission", () => {
 });
 
 describe("reminders", () => {
-  it("schedules a reminder at its instant, with the match id", async () => {
+  test("schedules a reminder at its instant, with the match id", async () => {
     await nativeNotifications.replaceReminders([REMINDER]);
 
     expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
@@ -95,25 +95,25 @@ describe("reminders", () => {
     });
   });
 
-  it("creates the channel for a reminder on Android only", async () => {
+  test("creates the channel for a reminder on Android only", async () => {
     await nativeNotifications.replaceReminders([REMINDER]);
 
     expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual(EXPECTED_CHANNEL_CALLS);
   });
 
-  it("cancels the scheduled reminders when given none", async () => {
+  test("cancels the scheduled reminders when given none", async () => {
     await nativeNotifications.replaceReminders([]);
 
     expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalledTimes(1);
   });
 
-  it("shows a reminder that fires in the foreground", async () => {
+  test("shows a reminder that fires in the foreground", async () => {
     expect(await handleNotification()).toMatchObject({ shouldShowBanner: true });
   });
 });
 
 describe("subscribeToReminderPress", () => {
-  it("reports each press while the app runs", () => {
+  test("reports each press while the app runs", () => {
     const matchIds = collectPresses();
 
     emitResponse(buildResponse("first", { matchId: "match-1" }));
@@ -122,13 +122,13 @@ describe("subscribeToReminderPress", () => {
     expect(matchIds).toEqual(["match-1", "match-2"]);
   });
 
-  it("reports the press that launched the app", () => {
+  test("reports the press that launched the app", () => {
     mockLastResponse = buildResponse("first", { matchId: "match-1" });
 
     expect(collectPresses()).toEqual(["match-1"]);
   });
 
-  it("reports the launch press once when it also arrives as an event", () => {
+  test("reports the launch press once when it also arrives as an event", () => {
     mockLastResponse = buildResponse("first", { matchId: "match-1" });
     const matchIds = collectPresses();
 
@@ -137,20 +137,20 @@ describe("subscribeToReminderPress", () => {
     expect(matchIds).toEqual(["match-1"]);
   });
 
-  it("does not repeat a press to a later subscriber", () => {
+  test("does not repeat a press to a later subscriber", () => {
     collectPresses();
     emitResponse(buildResponse("first", { matchId: "match-1" }));
 
     expect(collectPresses()).toEqual([]);
   });
 
-  it("ignores a notification without a match id", () => {
+  test("ignores a notification without a match id", () => {
     mockLastResponse = buildResponse("first", undefined);
 
     expect(collectPresses()).toEqual([]);
   });
 
-  it("removes the native listener on unsubscribe", () => {
+  test("removes the native listener on unsubscribe", () => {
     const remove = jest.fn();
     Notifications.addNotificationResponseReceivedListener.mockReturnValueOnce({ remove });
     const unsubscribe = nativeNotifications.subscribeToReminderPress(jest.fn());

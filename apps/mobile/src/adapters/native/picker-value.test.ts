@@ -1,6 +1,6 @@
 import { formatPickerValue, parsePickerValue } from "./picker-value";
 
-it.each([
+test.each([
   ["date", "2027-03-14"],
   ["date", "2027-12-31"],
   ["time", "00:00"],

@@ -5,7 +5,7 @@ import { nativeShare } from "./share";
 const shareSpy = jest.spyOn(Share, "share");
 
 describe("nativeShare", () => {
-  it("shares the text as the message, because Android ignores a url", async () => {
+  test("shares the text as the message, because Android ignores a url", async () => {
     shareSpy.mockResolvedValue({ action: Share.sharedAction });
 
     await nativeShare.shareText("Reply here:\nhttps://polls.example.com/p/1");
@@ -15,13 +15,13 @@ describe("nativeShare", () => {
     });
   });
 
-  it("resolves when the sheet is dismissed", async () => {
+  test("resolves when the sheet is dismissed", async () => {
     shareSpy.mockResolvedValue({ action: Share.dismissedAction });
 
     await expect(nativeShare.shareText("Call-up")).resolves.toBeUndefined();
   });
 
-  it("rejects when the sheet fails to open", async () => {
+  test("rejects when the sheet fails to open", async () => {
     shareSpy.mockRejectedValue(new Error("No activity"));
 
     await expect(nativeShare.shareText("Call-up")).rejects.toThrow("No activity");

@@ -25,7 +25,7 @@ const TILE_PACK = openTilePack(
 beforeEach(() => mockWriteFile.mockReset());
 
 describe("createTileCache", () => {
-  it("writes a tile at the address that the template gives", () => {
+  test("writes a tile at the address that the template gives", () => {
     const cache = createTileCache(TILE_PACK, "dark");
 
     cache.unpackTiles(LONDON);
@@ -37,13 +37,13 @@ describe("createTileCache", () => {
     expect(mockWriteFile).toHaveBeenCalledWith(expectedUri, "dark 6/31/21");
   });
 
-  it("leaves distant tiles packed", () => {
+  test("leaves distant tiles packed", () => {
     createTileCache(TILE_PACK, "light").unpackTiles(LONDON);
 
     expect(mockWriteFile).not.toHaveBeenCalledWith(expect.any(String), "light 6/21/38");
   });
 
-  it("writes each tile once", () => {
+  test("writes each tile once", () => {
     const cache = createTileCache(TILE_PACK, "light");
     cache.unpackTiles(LONDON);
     mockWriteFile.mockClear();
@@ -53,7 +53,7 @@ describe("createTileCache", () => {
     expect(mockWriteFile).not.toHaveBeenCalled();
   });
 
-  it("logs a failed write instead of throwing", () => {
+  test("logs a failed write instead of throwing", () => {
     const warnSpy = jest.spyOn(console, "warn").mockImplementationOnce(() => {});
     mockWriteFile.mockImplementation(() => {
       throw new Error("ENOSPC");

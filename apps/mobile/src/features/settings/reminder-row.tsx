@@ -22,6 +22,7 @@ export function ReminderRow(): ReactElement {
     queryKey: ["notificationPermission"],
     queryFn: () => notifications.getPermission(),
     networkMode: "always",
+    gcTime: Infinity,
   });
 
   function toggleReminders(isOn: boolean): void {

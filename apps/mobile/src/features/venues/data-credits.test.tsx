@@ -28,7 +28,7 @@ async function renderCredits() {
 }
 
 describe("DataCredits", () => {
-  it.each([/Natural Earth/, /GeoNames/, /© OpenStreetMap contributors/])(
+  test.each([/Natural Earth/, /GeoNames/, /© OpenStreetMap contributors/])(
     "links to %s",
     async (name) => {
       await renderCredits();
@@ -37,7 +37,7 @@ describe("DataCredits", () => {
     },
   );
 
-  it("exports a list that has a share-alike source", async () => {
+  test("exports a list that has a share-alike source", async () => {
     const { files } = await renderCredits();
 
     await pressButton(/Export the venue list/);

@@ -34,7 +34,7 @@ describe("with the location permission denied", () => {
     return openPicker({ adapters: { location: new FakeLocation({ permission: "denied" }) } });
   }
 
-  it("acceptance check 11: a stadium is found and the pick is saved", async () => {
+  test("acceptance check 11: a stadium is found and the pick is saved", async () => {
     const { storage } = await openDeniedPicker();
     await selectWembley();
     await pressButton("Use Wembley Stadium");
@@ -49,7 +49,7 @@ describe("with the location permission denied", () => {
     });
   });
 
-  it("hides the location button", async () => {
+  test("hides the location button", async () => {
     await openDeniedPicker();
 
     await selectWembley();
@@ -59,7 +59,7 @@ describe("with the location permission denied", () => {
 });
 
 describe("VenueField", () => {
-  it("saves one venue on a double tap", async () => {
+  test("saves one venue on a double tap", async () => {
     const { storage } = await openPicker();
     await selectWembley();
     const button = screen.getByRole("button", { name: "Use Wembley Stadium" });
@@ -72,7 +72,7 @@ describe("VenueField", () => {
     expect(Object.keys((await storage.readData()).venues)).toHaveLength(1);
   });
 
-  it("takes a newly added venue", async () => {
+  test("takes a newly added venue", async () => {
     await openPicker();
     await pressButton("New venue");
     await fillField("Venue name", "Village Rec");
@@ -83,7 +83,7 @@ describe("VenueField", () => {
     expect(await screen.findByRole("button", { name: "Venue, Village Rec" })).toBeOnTheScreen();
   });
 
-  it("keeps its venue when the picker is dismissed", async () => {
+  test("keeps its venue when the picker is dismissed", async () => {
     await openPicker(HOME_TEAM_OPTIONS);
     await selectWembley();
 
@@ -92,7 +92,7 @@ describe("VenueField", () => {
     expect(await screen.findByRole("button", { name: "Venue, Riverside Park" })).toBeOnTheScreen();
   });
 
-  it("can be cleared", async () => {
+  test("can be cleared", async () => {
     await openPicker(HOME_TEAM_OPTIONS);
 
     await pressButton("Clear choice");
@@ -100,7 +100,7 @@ describe("VenueField", () => {
     expect(await screen.findByRole("button", { name: "Venue, Choose a venue" })).toBeOnTheScreen();
   });
 
-  it("is cleared when its venue is deleted", async () => {
+  test("is cleared when its venue is deleted", async () => {
     await openPicker({ ...HOME_TEAM_OPTIONS, matches: [buildMatch({ venueId: "venue-1" })] });
     await pressButton("Edit Riverside Park");
     await pressButton("Delete venue");

@@ -17,7 +17,7 @@ async function hydrateFixture() {
   return (await hydrateStore(storage)).getState();
 }
 
-it("opens stored data of format version 1", async () => {
+test("opens stored data of format version 1", async () => {
   expect(await hydrateFixture()).toMatchObject({
     hydration: "ready",
     unreadableRecordCount: 0,
@@ -51,11 +51,11 @@ it("opens stored data of format version 1", async () => {
   });
 });
 
-it("opens a backup of format version 1 with the same data", async () => {
+test("opens a backup of format version 1 with the same data", async () => {
   expect(parseBackup(backupBytes)).toEqual(pickAppData(await hydrateFixture()));
 });
 
-it("holds identical data on a new phone after export, import and a restart", async () => {
+test("holds identical data on a new phone after export, import and a restart", async () => {
   const state = await hydrateFixture();
   const { actions, storage } = await hydrateStore(new FakeStorage());
 

@@ -23,13 +23,13 @@ const DATA = buildAppData({
 
 jest.useFakeTimers();
 
-it("starts a new installation empty, and writes nothing", async () => {
+test("starts a new installation empty, and writes nothing", async () => {
   const { getState, storage } = await hydrateStore(new FakeStorage());
 
   expect([pickAppData(getState()), storage.values.size]).toEqual([buildAppData(), 0]);
 });
 
-it("loads 1,200 published matches from storage that rejects values over 2 MB", async () => {
+test("loads 1,200 published matches from storage that rejects values over 2 MB", async () => {
   const { actions, storage } = await createStoreWith();
   actions.addMatches(
     Array.from({ length: 1200 }, (_, index) =>
@@ -57,7 +57,7 @@ describe("storage that answers after 500 ms", () => {
     return getState;
   }
 
-  it("is loading until every record has arrived", async () => {
+  test("is loading until every record has arrived", async () => {
     const getState = await startSlowHydration();
     const earlyStatus = getState().hydration;
 
@@ -70,7 +70,7 @@ describe("storage that answers after 500 ms", () => {
     ]);
   });
 
-  it("accepts no change while loading", async () => {
+  test("accepts no change while loading", async () => {
     const getState = await startSlowHydration();
 
     expect(() => getState().actions.updateSettings({ messageFormat: "whatsapp" })).toThrow(
@@ -83,7 +83,7 @@ describe("a failed read", () => {
   const hydrateFailingStore = () =>
     hydrateStore(Object.assign(new FakeStorage(DATA), { isReadFailing: true }));
 
-  it("is reported and blocks every write", async () => {
+  test("is reported and blocks every write", async () => {
     const { getState, actions, storage } = await hydrateFailingStore();
 
     await expect(actions.deleteAllData()).rejects.toThrow("before hydration");
@@ -94,7 +94,7 @@ describe("a failed read", () => {
     ]);
   });
 
-  it("can be retried", async () => {
+  test("can be retried", async () => {
     const { getState, actions, storage } = await hydrateFailingStore();
     storage.isReadFailing = false;
 
@@ -105,7 +105,7 @@ describe("a failed read", () => {
 });
 
 describe("a corrupt record", () => {
-  it.each(["match-1", "venue-1", "settings", POLL_ID])(
+  test.each(["match-1", "venue-1", "settings", POLL_ID])(
     "%s is counted and survives later writes",
     async (recordId) => {
       const storage = new FakeStorage(DATA);
@@ -123,7 +123,7 @@ describe("a corrupt record", () => {
     },
   );
 
-  it.each([
+  test.each([
     "",
     "null",
     "[]",
@@ -141,7 +141,7 @@ describe("a corrupt record", () => {
     ]);
   });
 
-  it("of a team withholds that team's matches without removing them", async () => {
+  test("of a team withholds that team's matches without removing them", async () => {
     const storage = new FakeStorage(DATA);
     storage.corruptRecord("team-1");
 
@@ -155,7 +155,7 @@ describe("a corrupt record", () => {
     expect(storage.values.has("squadsheet/1/matches/match-1")).toBe(true);
   });
 
-  it("of the settings does not stop new settings from being stored", async () => {
+  test("of the settings does not stop new settings from being stored", async () => {
     const storage = new FakeStorage(DATA);
     storage.corruptRecord("settings");
     for (const changes of [{ messageLanguage: "es" }, { isReminderEnabled: true }]) {
@@ -169,7 +169,7 @@ describe("a corrupt record", () => {
     expect(settings).toMatchObject({ messageLanguage: "es", isReminderEnabled: true });
   });
 
-  it("of the pointer falls back to the stored generation", async () => {
+  test("of the pointer falls back to the stored generation", async () => {
     const { actions, storage } = await createStoreWith();
     await actions.replaceData(DATA);
 
@@ -179,7 +179,7 @@ describe("a corrupt record", () => {
   });
 });
 
-it("reports data from a newer format version and accepts no change", async () => {
+test("reports data from a newer format version and accepts no change", async () => {
   const storage = new FakeStorage(DATA);
   storage.markRecordAsNewer("match-1");
 

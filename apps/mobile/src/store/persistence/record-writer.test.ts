@@ -27,7 +27,7 @@ function failAfterWrites(storage, writeCount) {
 }
 
 describe("writes", () => {
-  it("include only the changed record", async () => {
+  test("include only the changed record", async () => {
     const { actions, storage } = await createStoreWith({
       matches: [buildMatch(), buildMatch({ id: "match-2" })],
     });
@@ -38,7 +38,7 @@ describe("writes", () => {
     expect(storage.writtenBatches).toEqual([["squadsheet/1/matches/match-2"]]);
   });
 
-  it("keep the later change when an earlier write is slower", async () => {
+  test("keep the later change when an earlier write is slower", async () => {
     const { actions, storage } = await createStoreWith();
     storage.latencyMs = 500;
     actions.saveTeam(buildTeam({ name: "First" }));
@@ -51,7 +51,7 @@ describe("writes", () => {
     expect((await storage.readData()).teams["team-1"].name).toBe("Second");
   });
 
-  it("finish an interrupted removal at the next start-up", async () => {
+  test("finish an interrupted removal at the next start-up", async () => {
     const { actions, storage } = await createStoreWith();
     failAfterWrites(storage, 1);
     actions.deleteTeam("team-1");
@@ -75,7 +75,7 @@ describe("a failed write", () => {
     return app;
   }
 
-  it("is reported, and its change stays in memory", async () => {
+  test("is reported, and its change stays in memory", async () => {
     const { getState } = await failMatchWrite();
 
     expect(getState()).toMatchObject({
@@ -84,13 +84,13 @@ describe("a failed write", () => {
     });
   });
 
-  it("rejects flushWrites", async () => {
+  test("rejects flushWrites", async () => {
     const { actions } = await failMatchWrite();
 
     await expect(actions.flushWrites()).rejects.toThrow("isWriteFailing");
   });
 
-  it.each([
+  test.each([
     ["on demand", (actions) => actions.retryWrites()],
     ["with the next change", (actions) => actions.updateSettings({ messageFormat: "plain" })],
   ])("is retried %s", async (_, triggerWrite) => {
@@ -108,7 +108,7 @@ describe("a failed write", () => {
 });
 
 describe("replaceData", () => {
-  it("replaces the state and leaves only the new generation's keys", async () => {
+  test("replaces the state and leaves only the new generation's keys", async () => {
     const { actions, storage, getState } = await createStoreWith({ matches: [buildMatch()] });
 
     await actions.replaceData(IMPORTED_DATA);
@@ -121,7 +121,7 @@ describe("replaceData", () => {
     ]);
   });
 
-  it("stores later changes in the new generation", async () => {
+  test("stores later changes in the new generation", async () => {
     const { actions, storage } = await createStoreWith();
     await actions.replaceData(IMPORTED_DATA);
 
@@ -133,7 +133,7 @@ describe("replaceData", () => {
     );
   });
 
-  it("queues the deletion of a poll that the new data lacks", async () => {
+  test("queues the deletion of a poll that the new data lacks", async () => {
     const { actions, storage } = await createStoreWith({ matches: [buildPollingMatch()] });
 
     await actions.replaceData(IMPORTED_DATA);
@@ -141,7 +141,7 @@ describe("replaceData", () => {
     expect(Object.values((await storage.readData()).pendingOperations)).toEqual([POLL_DELETION]);
   });
 
-  it("withdraws the queued deletion of a poll that the new data holds", async () => {
+  test("withdraws the queued deletion of a poll that the new data holds", async () => {
     const { actions, getState } = await createStoreWith({ pendingOperations: [POLL_DELETION] });
 
     await actions.replaceData(
@@ -151,7 +151,7 @@ describe("replaceData", () => {
     expect(Object.values(getState().pendingOperations)).toMatchObject([{ kind: "update" }]);
   });
 
-  it.each([0, 1, 2])("changes nothing when storage fails after %i writes", async (writeCount) => {
+  test.each([0, 1, 2])("changes nothing when storage fails after %i writes", async (writeCount) => {
     const data = buildAppData({ teams: [buildTeam()], matches: [buildPollingMatch()] });
     const { actions, storage, getState } = await hydrateStore(new FakeStorage(data));
     failAfterWrites(storage, writeCount);
@@ -161,7 +161,7 @@ describe("replaceData", () => {
     expect([pickAppData(getState()), await storage.readData()]).toEqual([data, data]);
   });
 
-  it("changes nothing when the pointer's write takes effect but rejects", async () => {
+  test("changes nothing when the pointer's write takes effect but rejects", async () => {
     const { actions, storage } = await createStoreWith();
     const multiSet = storage.multiSet.bind(storage);
     storage.multiSet = async (entries) => {
@@ -175,7 +175,7 @@ describe("replaceData", () => {
     expect(await storage.readData()).toEqual(buildAppData({ teams: [buildTeam()] }));
   });
 
-  it("is complete once the pointer is written", async () => {
+  test("is complete once the pointer is written", async () => {
     const { actions, storage } = await createStoreWith();
     failAfterWrites(storage, 3);
 
@@ -184,7 +184,7 @@ describe("replaceData", () => {
     expect(await storage.readData()).toEqual(IMPORTED_DATA);
   });
 
-  it("never loads the records of an interrupted import", async () => {
+  test("never loads the records of an interrupted import", async () => {
     const { actions, storage } = await hydrateStore(new FakeStorage());
     failAfterWrites(storage, 2);
     await Promise.allSettled([actions.replaceData(buildAppData({ teams: [buildTeam()] }))]);
@@ -199,7 +199,7 @@ describe("replaceData", () => {
     ]);
   });
 
-  it("discards a match added during the import, and deletes its poll", async () => {
+  test("discards a match added during the import, and deletes its poll", async () => {
     const { actions, storage } = await createStoreWith();
     storage.latencyMs = 500;
     void actions.replaceData(IMPORTED_DATA);
@@ -216,7 +216,7 @@ describe("replaceData", () => {
 });
 
 describe("deleteAllData", () => {
-  it.each([
+  test.each([
     ["a match's poll", { matches: [buildPollingMatch()], settings: { messageFormat: "plain" } }],
     ["a poll deleted earlier", { pendingOperations: [POLL_DELETION] }],
   ])("keeps only the deletion of %s", async (_, records) => {
@@ -227,7 +227,7 @@ describe("deleteAllData", () => {
     expect(await storage.readData()).toEqual(buildAppData({ pendingOperations: [POLL_DELETION] }));
   });
 
-  it("removes the names in an unreadable record too", async () => {
+  test("removes the names in an unreadable record too", async () => {
     const storage = new FakeStorage(buildAppData({ teams: [buildTeam()] }));
     storage.corruptRecord("team-1", '{"displayName":"Mateo');
     const { actions, getState } = await hydrateStore(storage);

@@ -2,7 +2,7 @@ import { buildMatch, buildPollingMatch, buildPublishedMatch } from "@squadsheet/
 
 import { createStoreWith } from "../../../test/contract/store-harness";
 
-it.each([
+test.each([
   ["draft", "cancelled", buildMatch()],
   ["polling", "cancelled", buildPollingMatch()],
   ["published", "published", buildPublishedMatch()],
@@ -14,7 +14,7 @@ it.each([
   expect(getState().matches["match-1"].status).toBe(expectedStatus);
 });
 
-it("adds no match when one has an unknown team", async () => {
+test("adds no match when one has an unknown team", async () => {
   const { actions, getState } = await createStoreWith();
 
   expect(() =>
@@ -23,7 +23,7 @@ it("adds no match when one has an unknown team", async () => {
   expect(getState().matches).toEqual({});
 });
 
-it("refuses a change that the next start-up could not read", async () => {
+test("refuses a change that the next start-up could not read", async () => {
   const { actions, getState } = await createStoreWith({ matches: [buildMatch()] });
 
   expect(() =>
@@ -32,7 +32,7 @@ it("refuses a change that the next start-up could not read", async () => {
   expect(getState().matches).toEqual({ "match-1": buildMatch() });
 });
 
-it("does not recreate a deleted match on update", async () => {
+test("does not recreate a deleted match on update", async () => {
   const { actions, getState } = await createStoreWith();
 
   actions.updateMatch("match-1", () => buildMatch());

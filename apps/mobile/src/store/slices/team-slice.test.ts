@@ -8,7 +8,7 @@ import {
 
 import { createStoreWith } from "../../../test/contract/store-harness";
 
-it("deletes a team with its matches and no others", async () => {
+test("deletes a team with its matches and no others", async () => {
   const { actions, storage } = await createStoreWith({
     teams: [buildTeam(), buildTeam({ id: "team-2" })],
     matches: [buildMatch(), buildMatch({ id: "match-2", teamId: "team-2" })],
@@ -21,7 +21,7 @@ it("deletes a team with its matches and no others", async () => {
   expect([Object.keys(teams), Object.keys(matches)]).toEqual([["team-2"], ["match-2"]]);
 });
 
-it("does not recreate a deleted team on update", async () => {
+test("does not recreate a deleted team on update", async () => {
   const { actions, getState } = await createStoreWith({ teams: [] });
 
   actions.updateTeam("team-1", () => buildTeam());
@@ -29,7 +29,7 @@ it("does not recreate a deleted team on update", async () => {
   expect(getState().teams).toEqual({});
 });
 
-it("replaces saved players in place and appends new ones", async () => {
+test("replaces saved players in place and appends new ones", async () => {
   const { actions, getState } = await createStoreWith({
     teams: [buildTeam({ players: buildPlayers(2) })],
   });
@@ -46,7 +46,7 @@ it("replaces saved players in place and appends new ones", async () => {
   ]);
 });
 
-it("deletes a player who is in no roster snapshot", async () => {
+test("deletes a player who is in no roster snapshot", async () => {
   const { actions, getState } = await createStoreWith({
     teams: [buildTeam({ players: buildPlayers(1) })],
   });
@@ -56,7 +56,7 @@ it("deletes a player who is in no roster snapshot", async () => {
   expect([outcome, getState().teams["team-1"].players]).toEqual(["deleted", []]);
 });
 
-it("archives a player who is in a roster snapshot, although never selected", async () => {
+test("archives a player who is in a roster snapshot, although never selected", async () => {
   const { actions, getState } = await createStoreWith({ matches: [buildPublishedMatch()] });
 
   const outcome = actions.deletePlayer("team-1", "player-2");

@@ -9,7 +9,7 @@ import { createStoreWith } from "../../../test/contract/store-harness";
 
 jest.useFakeTimers({ now: new Date("2027-01-08T12:00:00.000Z") });
 
-it.each([
+test.each([
   ["refreshes an upcoming call-up", "2027-01-16T10:30:00+01:00", "Riverside Pitch 2"],
   ["leaves a past call-up intact", "2027-01-02T10:30:00+01:00", "Riverside Park"],
 ])("saving a venue %s", async (_, startsAt, expectedName) => {
@@ -23,7 +23,7 @@ it.each([
   expect(getState().matches["match-1"].callUp.venue.name).toBe(expectedName);
 });
 
-it("deletes a venue that no match refers to", async () => {
+test("deletes a venue that no match refers to", async () => {
   const { actions, getState } = await createStoreWith({
     venues: [buildVenue()],
     matches: [buildMatch()],
@@ -34,7 +34,7 @@ it("deletes a venue that no match refers to", async () => {
   expect(getState().venues).toEqual({});
 });
 
-it("archives a deleted venue that a match refers to", async () => {
+test("archives a deleted venue that a match refers to", async () => {
   const { actions, getState } = await createStoreWith({
     venues: [buildVenue()],
     matches: [buildMatch({ venueId: "venue-1" })],
@@ -45,7 +45,7 @@ it("archives a deleted venue that a match refers to", async () => {
   expect(getState().venues).toEqual({ "venue-1": buildVenue({ archived: true }) });
 });
 
-it("clears a deleted venue from team defaults", async () => {
+test("clears a deleted venue from team defaults", async () => {
   const { actions, getState } = await createStoreWith({
     venues: [buildVenue()],
     teams: [buildTeam({ defaultVenueId: "venue-1" })],

@@ -8,15 +8,15 @@ function parseNames(text: string) {
 }
 
 describe("sample files", () => {
-  it.each(Object.entries(expected.rosters))("reads %s", (fileName, players) => {
+  test.each(Object.entries(expected.rosters))("reads %s", (fileName, players) => {
     expect(parseRoster(readSample(fileName)).players).toStrictEqual(players);
   });
 
-  it("rejects roster-windows-1252.csv as not UTF-8", () => {
+  test("rejects roster-windows-1252.csv as not UTF-8", () => {
     expect(catchProblem(() => readSample("roster-windows-1252.csv"))).toEqual({ code: "notUtf8" });
   });
 
-  it.each([
+  test.each([
     ["roster-chat.txt", { lineNumber: 1, text: "U12 squad:", reason: "heading" }],
     ["roster-semicolon.csv", { lineNumber: 1, text: "Plantilla Alevín A", reason: "heading" }],
     ["roster-export.csv", { lineNumber: 4, text: "Pat Lane", reason: "staff" }],
@@ -26,7 +26,7 @@ describe("sample files", () => {
 });
 
 describe("tables", () => {
-  it.each(TABLE_VARIANTS)("reads a table with %s", (_, writeTable) => {
+  test.each(TABLE_VARIANTS)("reads a table with %s", (_, writeTable) => {
     const text = writeTable([
       ["First Name", "Last Name", "Team Role", "Jersey Number", "Position"],
       ["Zoë", "O'Neill", "Player", "10", "Forward"],
@@ -40,7 +40,7 @@ describe("tables", () => {
     ]);
   });
 
-  it.each([
+  test.each([
     "Shirt no.;Surname;First name;Position",
     "Nº;Apellidos;Nombre;Demarcación",
     "N. maglia;Cognome;Nome;Ruolo",
@@ -54,7 +54,7 @@ describe("tables", () => {
     ]);
   });
 
-  it.each(["7", "07", "#7", "7.0", "7,0", "７", "Nr. 7", "'07"])(
+  test.each(["7", "07", "#7", "7.0", "7,0", "７", "Nr. 7", "'07"])(
     "reads the shirt number %s",
     (cell) => {
       expect(parseRoster(`Name;Number\nKai;${cell}`).players).toEqual([
@@ -63,7 +63,7 @@ describe("tables", () => {
     },
   );
 
-  it.each(["100", "7.5", "-7", "7 or 9", "#REF!"])(
+  test.each(["100", "7.5", "-7", "7 or 9", "#REF!"])(
     "keeps the player and flags the number %s",
     (cell) => {
       const roster = parseRoster(`Name;Number\nKai;${cell}`);
@@ -73,13 +73,13 @@ describe("tables", () => {
     },
   );
 
-  it("prefers a shirt number column to a row counter", () => {
+  test("prefers a shirt number column to a row counter", () => {
     expect(parseRoster("#,Name,Jersey #\n1,Kai,23").players).toEqual([
       { displayName: "Kai", shirtNumber: 23 },
     ]);
   });
 
-  it.each([
+  test.each([
     ["Name;Nr\nHart, Finn;8", "Finn Hart"],
     ["Nom;N°\nDE LA TOUR Jean-Luc;8", "Jean-Luc DE LA TOUR"],
     ["Cognome e nome;Numero\nDe Rossi Marco;8", "Marco De Rossi"],
@@ -95,7 +95,7 @@ describe("tables", () => {
     expect(parseNames(text)).toEqual([name]);
   });
 
-  it.each([
+  test.each([
     "Head Coach",
     "Non-player",
     "Entrenadora",
@@ -110,26 +110,26 @@ describe("tables", () => {
     ]);
   });
 
-  it.each(["Status", "Tipo de licencia", "Type licence"])(
+  test.each(["Status", "Tipo de licencia", "Type licence"])(
     "finds staff in the column %s",
     (header) => {
       expect(parseNames(`Name,${header}\nKai Ng,\nPat Lane,Coach`)).toEqual(["Kai Ng"]);
     },
   );
 
-  it("keeps a player who also has a staff role", () => {
+  test("keeps a player who also has a staff role", () => {
     expect(parseNames('Name,Group roles\nKai Ng,"Admin, Player"')).toEqual(["Kai Ng"]);
   });
 
-  it("skips the rows under a staff heading", () => {
+  test("skips the rows under a staff heading", () => {
     expect(parseNames("Name,No\nKai Ng,4\nCoaches,\nPat Lane,")).toEqual(["Kai Ng"]);
   });
 
-  it("keeps two players with the same name", () => {
+  test("keeps two players with the same name", () => {
     expect(parseNames("Name,Phone\nSam Lee,1\nSam Lee,1")).toEqual(["Sam Lee", "Sam Lee"]);
   });
 
-  it.each([
+  test.each([
     ["Hart, Finn,8", "extraCells"],
     [",8", "missingName"],
     ["Name,Number", "heading"],
@@ -143,7 +143,7 @@ describe("tables", () => {
     });
   });
 
-  it("counts the lines inside a quoted cell", () => {
+  test("counts the lines inside a quoted cell", () => {
     const { skippedRows } = parseRoster('Name,Role,Notes\nKai,Player,"one\ntwo"\n\nPat,Coach,');
 
     expect(skippedRows).toMatchObject([{ lineNumber: 5 }]);
@@ -151,7 +151,7 @@ describe("tables", () => {
 });
 
 describe("unreadable input", () => {
-  it.each([
+  test.each([
     ["white space", " \n;;\n", { code: "empty" }],
     ["a header alone", "Name,Number\n", { code: "empty" }],
     ["a table without names", "Kid,Number\nKai,4", { code: "missingNameColumn" }],
@@ -168,7 +168,7 @@ describe("unreadable input", () => {
     expect(catchProblem(() => parseRoster(text))).toEqual(problem);
   });
 
-  it("accepts a table of 5,000 rows", () => {
+  test("accepts a table of 5,000 rows", () => {
     expect(parseRoster(`Name,No\n${"Kai,4\n".repeat(5000)}`).players).toHaveLength(5000);
   });
 });

@@ -4,7 +4,7 @@ function parseNames(text: string) {
   return parseRoster(text).players.map((player) => player.displayName);
 }
 
-it.each([
+test.each([
   "7 Mateo Ruiz",
   "7. Mateo Ruiz",
   "7: Mateo Ruiz",
@@ -37,14 +37,14 @@ it.each([
   expect(parseRoster(line).players).toEqual([{ displayName: "Mateo Ruiz", shirtNumber: 7 }]);
 });
 
-it("reads a position in cells without a header", () => {
+test("reads a position in cells without a header", () => {
   expect(parseRoster("9\tKai Ng\tStriker\n4\tMia Vidal\tDefensa").players).toEqual([
     { displayName: "Kai Ng", shirtNumber: 9, position: "Striker" },
     { displayName: "Mia Vidal", shirtNumber: 4, position: "Defensa" },
   ]);
 });
 
-it.each([
+test.each([
   "Jean-Luc O’Neill",
   "Tom Trainer",
   "Rosa",
@@ -57,7 +57,7 @@ it.each([
   expect(parseNames(`• Kai Ng\n• ${name}`)).toEqual(["Kai Ng", name]);
 });
 
-it("does not take list numbering for shirt numbers", () => {
+test("does not take list numbering for shirt numbers", () => {
   const roster = parseRoster("1. Noah\n2. Mateo\n3) Zoë");
 
   expect(roster.players).toEqual([
@@ -68,20 +68,20 @@ it("does not take list numbering for shirt numbers", () => {
   expect(roster.playerHints.map((hints) => hints.listNumber)).toEqual([1, 2, 3]);
 });
 
-it("reads numbers with gaps as shirt numbers", () => {
+test("reads numbers with gaps as shirt numbers", () => {
   expect(
     parseRoster("1. Noah\n2. Mateo\n9. Zoë").players.map((player) => player.shirtNumber),
   ).toEqual([1, 2, 9]);
 });
 
-it("flags a line with two different numbers", () => {
+test("flags a line with two different numbers", () => {
   const roster = parseRoster("Kai Ng\t11\t7");
 
   expect(roster.players).toEqual([{ displayName: "Kai Ng" }]);
   expect(roster.playerHints).toEqual([{ hasUnreadableNumber: true }]);
 });
 
-it.each([
+test.each([
   "Noah B., Mateo R., Zoë K.",
   "Noah B.,Mateo R.,Zoë K.",
   "Noah B.; Mateo R.; Zoë K.",
@@ -92,20 +92,20 @@ it.each([
   expect(parseNames(text)).toEqual(["Noah B.", "Mateo R.", "Zoë K."]);
 });
 
-it("reads a whole squad on one long line", () => {
+test("reads a whole squad on one long line", () => {
   expect(parseNames(Array(30).fill("Alexandra Richardson").join(", "))).toEqual(
     Array(30).fill("Alexandra Richardson"),
   );
 });
 
-it("reads lines of last names, a comma and first names", () => {
+test("reads lines of last names, a comma and first names", () => {
   expect(parseNames("García López, Juan Carlos\nVidal, Mía")).toEqual([
     "Juan Carlos García López",
     "Mía Vidal",
   ]);
 });
 
-it.each([
+test.each([
   "Coach: Pat Lane",
   "Coach Pat",
   "Pat Lane coach",
@@ -121,7 +121,7 @@ it.each([
   expect(roster.skippedRows.at(-1)?.reason).toBe("staff");
 });
 
-it.each([
+test.each([
   "Coaches:\nPat Lane\n\nKai Ng",
   "Coaches:\nPat Lane\nPlayers:\nKai Ng",
   "Coaches:\nPat Lane\n7 Kai Ng",
@@ -129,7 +129,7 @@ it.each([
   expect(parseNames(text)).toEqual(["Kai Ng"]);
 });
 
-it.each([
+test.each([
   "Name",
   "*U12 Lions*",
   "Under 12",
@@ -144,35 +144,35 @@ it.each([
   expect(roster.skippedRows).toMatchObject([{ lineNumber: 1, reason: "heading" }]);
 });
 
-it("reports a line with only a phone number, without the number", () => {
+test("reports a line with only a phone number, without the number", () => {
   expect(parseRoster("Kai Ng\n+44 7700 900123").skippedRows).toEqual([
     { lineNumber: 2, text: "", reason: "missingName" },
   ]);
 });
 
-it.each(["Mia & Mila Vidal (twins)", "- Mia y Mila Vidal"])("reads %s as two players", (line) => {
+test.each(["Mia & Mila Vidal (twins)", "- Mia y Mila Vidal"])("reads %s as two players", (line) => {
   expect(parseNames(line)).toEqual(["Mia Vidal", "Mila Vidal"]);
 });
 
-it.each(["Kai Ng GK", "Kai Ng, GK", "Kai Ng (GK)"])("reads the position in %s", (line) => {
+test.each(["Kai Ng GK", "Kai Ng, GK", "Kai Ng (GK)"])("reads the position in %s", (line) => {
   expect(parseRoster(line).players).toEqual([{ displayName: "Kai Ng", position: "GK" }]);
 });
 
-it("does not take a role for a header", () => {
+test("does not take a role for a header", () => {
   expect(parseNames("Kai Ng,Player\nPat Lane,Staff\nMia Vidal,Player")).toEqual([
     "Kai Ng",
     "Mia Vidal",
   ]);
 });
 
-it("reads only the players of a call-up notice", () => {
+test("reads only the players of a call-up notice", () => {
   expect(parseNames("CALL-UP\nMeet: 09:45\nKit: Red home\n\n1. Noah B. (#1)\n2. Kai")).toEqual([
     "Noah B.",
     "Kai",
   ]);
 });
 
-it.each([
+test.each([
   ["Hi everyone 👋", "See you Saturday\nCheers, Dave"],
   ["Buenas tardes familias", "Un saludo"],
   ["Ciao a tutti", "A presto"],
@@ -183,7 +183,7 @@ it.each([
   expect(parseNames(`${greeting}\nKai Ng\nOla Vidal\n${signOff}`)).toEqual(["Kai Ng", "Ola Vidal"]);
 });
 
-it.each([
+test.each([
   ["Kai / Mia / Leo", ["Kai", "Mia", "Leo"]],
   ["kai, mia, leo", ["kai", "mia", "leo"]],
   ["Tor: Kai Ng\nSturm: Mia Vidal, Leo Sturm", ["Kai Ng", "Mia Vidal", "Leo Sturm"]],
@@ -193,13 +193,13 @@ it.each([
   expect(parseNames(text)).toEqual(names);
 });
 
-it("reads a capitalised position only after a full name", () => {
+test("reads a capitalised position only after a full name", () => {
   expect(parseRoster("Kai Ng Left Back\nTom Keeper").players).toEqual([
     { displayName: "Kai Ng", position: "Left Back" },
     { displayName: "Tom Keeper" },
   ]);
 });
 
-it("reads the keycap emoji for ten", () => {
+test("reads the keycap emoji for ten", () => {
   expect(parseRoster("🔟 Kai").players).toEqual([{ displayName: "Kai", shirtNumber: 10 }]);
 });

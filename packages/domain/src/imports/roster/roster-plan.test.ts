@@ -22,28 +22,28 @@ function describePlan(...parameters: Parameters<typeof planImport>) {
   );
 }
 
-it("shortens names by default", () => {
+test("shortens names by default", () => {
   expect(describePlan("7 Mateo Ruiz")).toEqual(["#7 Mateo R.: new"]);
 });
 
-it("keeps full names when shortening is off", () => {
+test("keeps full names when shortening is off", () => {
   expect(describePlan("7 Mateo Ruiz", [], { shouldShortenNames: false })).toEqual([
     "#7 Mateo Ruiz: new",
   ]);
 });
 
-it("reads the last word as the first name on request", () => {
+test("reads the last word as the first name on request", () => {
   expect(describePlan("De Rossi Marco", [], { hasLastNameFirst: true })).toEqual(["Marco D.: new"]);
 });
 
-it("uses list numbers as shirt numbers on request", () => {
+test("uses list numbers as shirt numbers on request", () => {
   expect(describePlan("1. Noah\n2. Kai", [], { shouldUseListNumbers: true })).toEqual([
     "#1 Noah: new",
     "#2 Kai: new",
   ]);
 });
 
-it.each([
+test.each([
   ["First name,Last name\nKai,Ng", ["shouldShortenNames"]],
   ["Rossi Marco", ["shouldShortenNames", "hasLastNameFirst"]],
   ["1. Noah B.\n2. Kai N.", ["shouldShortenNames", "shouldUseListNumbers"]],
@@ -51,7 +51,7 @@ it.each([
   expect(getRosterOptionNames(parseRoster(text))).toEqual(optionNames);
 });
 
-it.each(["1 Noah B.", "1 Noah Brown", "NOAH BROWN", "Noah"])(
+test.each(["1 Noah B.", "1 Noah Brown", "NOAH BROWN", "Noah"])(
   "recognises %s as #1 Noah B.",
   (text) => {
     expect(planImport(text, [buildPlayer()])).toMatchObject([
@@ -60,18 +60,18 @@ it.each(["1 Noah B.", "1 Noah Brown", "NOAH BROWN", "Noah"])(
   },
 );
 
-it("adds a namesake with another number under a longer initial", () => {
+test("adds a namesake with another number under a longer initial", () => {
   expect(describePlan("9 Noah Baker", [buildPlayer()])).toEqual(["#9 Noah Ba.: new"]);
 });
 
-it("matches a stored player to only one of two namesakes", () => {
+test("matches a stored player to only one of two namesakes", () => {
   expect(describePlan("Noah Baker\n1 Noah Brown", [buildPlayer()])).toEqual([
     "Noah Ba.: new",
     "#1 Noah Br.: existing",
   ]);
 });
 
-it("adds the twin of a stored player", () => {
+test("adds the twin of a stored player", () => {
   const twin = buildPlayer({ displayName: "Mía V.", shirtNumber: undefined });
 
   expect(describePlan("Mía Vidal\nMila Vidal", [twin])).toEqual([
@@ -80,11 +80,11 @@ it("adds the twin of a stored player", () => {
   ]);
 });
 
-it("holds back the second of two identical labels", () => {
+test("holds back the second of two identical labels", () => {
   expect(describePlan("Sam Lee\nSam Lee")).toEqual(["Sam L.: new", "Sam L.: duplicateLabel"]);
 });
 
-it("keeps an edited name as typed", () => {
+test("keeps an edited name as typed", () => {
   const editedPlayers = { 1: { displayName: "Samuel Lee", shirtNumber: 3 } };
 
   expect(describePlan("Sam Lee\nSam Lee", [], { editedPlayers })).toEqual([
@@ -93,24 +93,24 @@ it("keeps an edited name as typed", () => {
   ]);
 });
 
-it("adds a recognised player whom the coach selects under a longer initial", () => {
+test("adds a recognised player whom the coach selects under a longer initial", () => {
   expect(describePlan("Noah Baker", [buildPlayer()], { selections: { 0: true } })).toEqual([
     "Noah Ba.: new",
   ]);
 });
 
-it("stops at 100 active players", () => {
+test("stops at 100 active players", () => {
   expect(describePlan("Kai\nMia", buildPlayers(99))).toEqual(["Kai: new", "Mia: rosterFull"]);
 });
 
-it("does not count a deselected player towards the limit", () => {
+test("does not count a deselected player towards the limit", () => {
   expect(describePlan("Kai\nMia", buildPlayers(99), { selections: { 0: false } })).toEqual([
     "Kai: deselected",
     "Mia: new",
   ]);
 });
 
-it("adds nothing when any list is imported twice", () => {
+test("adds nothing when any list is imported twice", () => {
   const line = fc
     .tuple(
       fc.constantFrom("", "#4", "#7"),

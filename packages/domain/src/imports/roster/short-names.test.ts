@@ -1,6 +1,6 @@
 import { shortenNames } from "./short-names";
 
-it.each([
+test.each([
   [
     ["Noah Brown", "Zoë K.", "Kai"],
     ["Noah B.", "Zoë K.", "Kai"],
@@ -36,13 +36,13 @@ it.each([
   expect(shortenNames(names.map((displayName) => ({ displayName })))).toEqual(shortNames);
 });
 
-it("keeps every word of a known first name", () => {
+test("keeps every word of a known first name", () => {
   expect(
     shortenNames([{ displayName: "Juan Carlos García López", firstName: "Juan Carlos" }]),
   ).toEqual(["Juan Carlos G."]);
 });
 
-it("lengthens an initial that a reserved name has", () => {
+test("lengthens an initial that a reserved name has", () => {
   expect(shortenNames([{ displayName: "Noah Brown" }], [{ displayName: "Noah B." }])).toEqual([
     "Noah Br.",
   ]);

@@ -40,7 +40,7 @@ beforeEach(() => {
 });
 
 describe("adding a venue", () => {
-  it("stores the coordinates of a pasted link", async () => {
+  test("stores the coordinates of a pasted link", async () => {
     Clipboard.getStringAsync.mockResolvedValue("https://maps.apple.com/?ll=48.8414,2.253");
     const { storage } = await renderNewVenue();
     await pressButton("Paste link");
@@ -52,7 +52,7 @@ describe("adding a venue", () => {
     ]);
   });
 
-  it("explains an empty clipboard", async () => {
+  test("explains an empty clipboard", async () => {
     Clipboard.getStringAsync.mockResolvedValue("");
     await renderNewVenue();
 
@@ -61,7 +61,7 @@ describe("adding a venue", () => {
     expect(await screen.findByText(/Nothing to paste/)).toBeOnTheScreen();
   });
 
-  it("fills in the current position", async () => {
+  test("fills in the current position", async () => {
     await renderNewVenue();
 
     await pressButton("Use my location");
@@ -69,7 +69,7 @@ describe("adding a venue", () => {
     expect(await screen.findByDisplayValue("54.5742, -1.2349")).toBeOnTheScreen();
   });
 
-  it("refuses an approximate position", async () => {
+  test("refuses an approximate position", async () => {
     const location = new FakeLocation({
       position: { coordinates: { lat: 54.5, lng: -1.2 }, accuracyMeters: 3000 },
     });
@@ -81,7 +81,7 @@ describe("adding a venue", () => {
     expect(screen.getByLabelText(LOCATION_LABEL)).toHaveDisplayValue("");
   });
 
-  it("requires an address or a location", async () => {
+  test("requires an address or a location", async () => {
     await renderNewVenue();
 
     await pressButton("Save and use");
@@ -91,7 +91,7 @@ describe("adding a venue", () => {
     ).toBeOnTheScreen();
   });
 
-  it("clears the location error once there is an address", async () => {
+  test("clears the location error once there is an address", async () => {
     await renderNewVenue();
     await pressButton("Save and use");
 
@@ -100,7 +100,7 @@ describe("adding a venue", () => {
     expect(screen.queryByText(/^Paste a map link/)).toBeNull();
   });
 
-  it("asks before discarding typed text", async () => {
+  test("asks before discarding typed text", async () => {
     await renderNewVenue();
     await fillField("Address", "Mill Lane");
 
@@ -111,7 +111,7 @@ describe("adding a venue", () => {
 });
 
 describe("checking the link", () => {
-  it("opens the link that families get", async () => {
+  test("opens the link that families get", async () => {
     await renderSavedVenue(ADDRESS_VENUE);
 
     await pressButton("Check in Maps");
@@ -121,7 +121,7 @@ describe("checking the link", () => {
     );
   });
 
-  it("stores the confirmation", async () => {
+  test("stores the confirmation", async () => {
     const { storage } = await renderSavedVenue(ADDRESS_VENUE);
     await pressButton("Check in Maps");
     await pressControl("checkbox", "Maps shows the right pitch");
@@ -131,7 +131,7 @@ describe("checking the link", () => {
     expect(await readVenues(storage)).toMatchObject([{ isLinkConfirmed: true }]);
   });
 
-  it("revokes the confirmation when the link changes", async () => {
+  test("revokes the confirmation when the link changes", async () => {
     const { storage } = await renderSavedVenue({ ...ADDRESS_VENUE, isLinkConfirmed: true });
     await fillField("Address", "Church Road");
 
@@ -142,7 +142,7 @@ describe("checking the link", () => {
 });
 
 describe("changing a saved venue", () => {
-  it("drops the coordinates when a short link replaces them", async () => {
+  test("drops the coordinates when a short link replaces them", async () => {
     const { storage } = await renderSavedVenue(buildVenue());
     await fillField(LOCATION_LABEL, "https://maps.app.goo.gl/a1B2c3");
 
@@ -153,7 +153,7 @@ describe("changing a saved venue", () => {
     ]);
   });
 
-  it("leaves a past match unchanged by an edit", async () => {
+  test("leaves a past match unchanged by an edit", async () => {
     const { storage } = await renderSavedVenue(buildVenue(), PAST_MATCH_OPTIONS);
     await fillField("Venue name", "New Park");
 
@@ -165,7 +165,7 @@ describe("changing a saved venue", () => {
     });
   });
 
-  it("keeps a deleted venue for its past match", async () => {
+  test("keeps a deleted venue for its past match", async () => {
     const { storage } = await renderSavedVenue(buildVenue(), PAST_MATCH_OPTIONS);
     await pressButton("Delete venue");
 

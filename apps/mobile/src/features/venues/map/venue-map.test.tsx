@@ -53,26 +53,26 @@ function getMarkerTip(name) {
 
 beforeEach(() => jest.clearAllMocks());
 
-it("mounts react-native-maps on iOS and never on Android", async () => {
+test("mounts react-native-maps on iOS and never on Android", async () => {
   await renderMap({ adapters: { NativeMap } });
 
   expect(MapView.mock.calls.length > 0).toBe(Platform.select({ ios: true, android: false }));
 });
 
 describe("the tile map", () => {
-  it("centres on the team's default venue", async () => {
+  test("centres on the team's default venue", async () => {
     await renderMap();
 
     expect(getMarkerTip("Riverside Park")).toEqual({ x: 180, y: 100 });
   });
 
-  it("centres on the selected venue instead of the default", async () => {
+  test("centres on the selected venue instead of the default", async () => {
     await renderMap({ venueId: "venue-2" });
 
     expect(getMarkerTip("East Field")).toEqual({ x: 180, y: 100 });
   });
 
-  it("doubles distances when zooming in", async () => {
+  test("doubles distances when zooming in", async () => {
     await renderMap();
 
     await pressButton("Zoom in");
@@ -82,7 +82,7 @@ describe("the tile map", () => {
 });
 
 describe("the iOS map", () => {
-  it("replaces the base map with the bundled tiles", async () => {
+  test("replaces the base map with the bundled tiles", async () => {
     await renderMap({ adapters: { NativeMap: IosMap } });
 
     expect(UrlTile.mock.lastCall[0]).toEqual({
@@ -93,7 +93,7 @@ describe("the iOS map", () => {
     });
   });
 
-  it("moves to a selected venue", async () => {
+  test("moves to a selected venue", async () => {
     await renderMap({ adapters: { NativeMap: IosMap } });
 
     await pressControl("radio", /East Field/);
@@ -109,7 +109,7 @@ describe.each([
   ["tile", null],
   ["iOS", IosMap],
 ])("a press on the %s map", (_, mapComponent) => {
-  it("selects the venue of a marker", async () => {
+  test("selects the venue of a marker", async () => {
     await renderMap({ adapters: { NativeMap: mapComponent } });
 
     await pressButton(/^East Field$/i);
@@ -117,7 +117,7 @@ describe.each([
     expect(screen.getByRole("radio", { name: /East Field/ })).toBeChecked();
   });
 
-  it("selects nothing on an empty area", async () => {
+  test("selects nothing on an empty area", async () => {
     await renderMap({ adapters: { NativeMap: mapComponent } });
 
     fireEvent.press(screen.getByLabelText("Map"));

@@ -24,14 +24,14 @@ function listRowNames() {
 }
 
 describe("venue search", () => {
-  it("reads no asset before the picker opens", async () => {
+  test("reads no asset before the picker opens", async () => {
     const { geoAssets } = await renderApp({ url: "/matches/new", teams: [buildTeam()] });
     await advanceTime(1000);
 
     expect(geoAssets.readCount).toBe(0);
   });
 
-  it("lists saved venues first, then listed venues by distance", async () => {
+  test("lists saved venues first, then listed venues by distance", async () => {
     await renderPicker({ venues: [buildVenue()] });
 
     await fillField("Search venues", "river");
@@ -40,7 +40,7 @@ describe("venue search", () => {
     expect(listRowNames()).toEqual(["Riverside Park", "Riverside Stadium", "Riverside Ground"]);
   });
 
-  it("starts a new venue with a name that has no match", async () => {
+  test("starts a new venue with a name that has no match", async () => {
     await renderPicker();
     await fillField("Search venues", "Village Rec");
     await screen.findByText(/Nothing found for “Village Rec”/);
@@ -50,7 +50,7 @@ describe("venue search", () => {
     expect(await screen.findByLabelText("Venue name")).toHaveDisplayValue("Village Rec");
   });
 
-  it("does not offer the selected venue during a search for another", async () => {
+  test("does not offer the selected venue during a search for another", async () => {
     await renderPicker({ url: "/venues?venueId=venue-1", venues: [buildVenue()] });
     await screen.findByRole("button", { name: "Use Riverside Park" });
 
@@ -59,7 +59,7 @@ describe("venue search", () => {
     expect(screen.queryByRole("button", { name: "Use Riverside Park" })).toBeNull();
   });
 
-  it("saves nothing until a listed venue is used", async () => {
+  test("saves nothing until a listed venue is used", async () => {
     const { storage } = await renderPicker();
     await fillField("Search venues", "wembley");
 
@@ -68,7 +68,7 @@ describe("venue search", () => {
     expect((await storage.readData()).venues).toEqual({});
   });
 
-  it("keeps saved venues usable when the assets fail to load", async () => {
+  test("keeps saved venues usable when the assets fail to load", async () => {
     const geoAssets = new FakeGeoAssets();
     geoAssets.isReadFailing = true;
     await renderPicker({ venues: [buildVenue()], adapters: { geoAssets } });
@@ -81,7 +81,7 @@ describe("venue search", () => {
 });
 
 describe("the location button", () => {
-  it("asks for no permission before it is pressed", async () => {
+  test("asks for no permission before it is pressed", async () => {
     const { location } = await renderPicker();
 
     await screen.findByRole("button", { name: "Use my location" });
@@ -89,7 +89,7 @@ describe("the location button", () => {
     expect(location.permissionRequestCount).toBe(0);
   });
 
-  it("measures distances from the current position", async () => {
+  test("measures distances from the current position", async () => {
     await renderPicker();
 
     await pressButton("Use my location");
@@ -97,7 +97,7 @@ describe("the location button", () => {
     expect(await screen.findByText("1.2 km")).toBeOnTheScreen();
   });
 
-  it("disappears when the prompt is refused", async () => {
+  test("disappears when the prompt is refused", async () => {
     await renderPickerWithLocation({ promptResult: "denied" });
 
     await pressButton("Use my location");
@@ -106,7 +106,7 @@ describe("the location button", () => {
     expect(screen.queryByRole("button", { name: "Use my location" })).toBeNull();
   });
 
-  it("reports disabled location services", async () => {
+  test("reports disabled location services", async () => {
     await renderPickerWithLocation({ areServicesEnabled: false });
 
     await pressButton("Use my location");
@@ -114,7 +114,7 @@ describe("the location button", () => {
     expect(await screen.findByText("Location services are off")).toBeOnTheScreen();
   });
 
-  it("reports a timeout after 15 seconds", async () => {
+  test("reports a timeout after 15 seconds", async () => {
     await renderPickerWithLocation({ getPosition: () => new Promise(() => {}) });
     await pressButton("Use my location");
 
