@@ -12,8 +12,6 @@ import {
 
 import { HOME_VENUE, SECOND_TEAM } from "./teams";
 
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
-
 const PAST_OPPONENTS = [
   "Oakfield Juniors",
   "Castle Rangers",
@@ -41,7 +39,7 @@ function buildDraft(id: string, team: Team, opponent: string, weekOffset: number
     {
       id,
       timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-      createdAt: new Date(Date.now() + (weekOffset - 3) * WEEK_MS).toISOString(),
+      createdAt: new Date().toISOString(),
     },
   );
 }
@@ -80,7 +78,11 @@ export function buildDemoMatches(team: Team): Match[] {
   return [
     buildDraft("polling", team, "Rivals FC", 1),
     { ...buildDraft("draft", team, "Northgate United", 2), notes: "Cup second round. Pitch 3." },
-    publishMatch(buildDraft("published", SECOND_TEAM, "Harbour Town", 0), SECOND_TEAM, 3),
+    {
+      ...publishMatch(buildDraft("published", SECOND_TEAM, "Harbour Town", 0), SECOND_TEAM, 3),
+      // The oldest match, so that screens default to `team`.
+      createdAt: SECOND_TEAM.createdAt,
+    },
     { ...buildDraft("cancelled", team, "St Anne's", -3), status: "cancelled" },
     ...PAST_OPPONENTS.map((opponent, index) =>
       publishMatch(buildDraft(`past-${index + 1}`, team, opponent, -4 - index), team, index),

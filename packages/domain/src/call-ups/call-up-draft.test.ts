@@ -31,6 +31,12 @@ test("reuses the lead time of the team's last call-up", () => {
   expect(createCallUpDraft(buildTeam(), [lastMatch]).leadMinutes).toBe(30);
 });
 
+test("reuses the kit of the last call-up for a team without a default kit", () => {
+  const lastMatch = buildPublishedMatch({ callUp: buildCallUp({ kit: "Green" }) });
+
+  expect(createCallUpDraft(buildTeam(), [lastMatch]).kit).toBe("Green");
+});
+
 test("drops selected players who were deactivated or deleted", () => {
   const team = buildTeam({
     players: [buildPlayer({ id: "active" }), buildPlayer({ id: "inactive", active: false })],

@@ -16,7 +16,7 @@ export function findLastPublishedMatch(
   ).pop();
 }
 
-/** The kit comes from the team, and the lead time from its last call-up among `matches`. */
+/** The lead time comes from the team's last call-up, as does the kit unless it has a default. */
 export function createCallUpDraft(team: Team, matches: readonly Match[]): CallUpDraft {
   const lastMatch = findLastPublishedMatch(team, matches);
   return {
@@ -25,7 +25,7 @@ export function createCallUpDraft(team: Team, matches: readonly Match[]): CallUp
     leadMinutes: lastMatch
       ? getLeadMinutes(getLocalTime(lastMatch.callUp.meetAt), getLocalTime(lastMatch.startsAt))
       : DEFAULT_LEAD_MINUTES,
-    kit: team.defaultKit ?? "",
+    kit: team.defaultKit ?? lastMatch?.callUp.kit ?? "",
     note: "",
   };
 }
