@@ -3,7 +3,7 @@
  * - `serverError`: a 5xx.
  * - `notFound`: an unknown or expired poll.
  * - `closed`: the poll takes no more votes or updates.
- * - `refused`: any other 4xx, which a retry cannot fix.
+ * - `refused`: every other 4xx, which a retry cannot fix.
  */
 type PollRequestErrorCode = "unreachable" | "serverError" | "notFound" | "closed" | "refused";
 

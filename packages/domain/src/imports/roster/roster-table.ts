@@ -26,13 +26,13 @@ import {
   STAFF_KEYWORDS,
 } from "./roster-keywords";
 
-type RosterRow = TableRow<RosterField>;
+type RosterTableRow = TableRow<RosterField>;
 
 const NAME_FIELDS = ["firstName", "name", "lastName"] as const;
 const YEAR = /\b20\d\d\b/;
 const REMARKS = /\([^()]*\)/g;
 
-function readName(row: RosterRow, header: RosterRow): PlayerName {
+function readName(row: RosterTableRow, header: RosterTableRow): PlayerName {
   const [firstName = "", name = "", lastName = ""] = NAME_FIELDS.map((field) => {
     const cell = row.getCell(field);
     return isMissingValue(cell)
@@ -55,17 +55,17 @@ function readName(row: RosterRow, header: RosterRow): PlayerName {
   return isReversed ? moveLastWordFirst(name) : fullName;
 }
 
-function readPosition(row: RosterRow): string | undefined {
+function readPosition(row: RosterTableRow): string | undefined {
   const position = row.getCell("position");
   if (!isMissingValue(position) && !isKeyword(position, PLAYER_KEYWORDS)) return position;
   return isKeyword(row.getCell("role"), POSITION_KEYWORDS) ? row.getCell("role") : undefined;
 }
 
-function joinCells(row: RosterRow, fields: readonly RosterField[]): string {
+function joinCells(row: RosterTableRow, fields: readonly RosterField[]): string {
   return [...new Set(fields.map(row.getCell))].filter(Boolean).join(" ");
 }
 
-function isStaffRow(row: RosterRow): boolean {
+function isStaffRow(row: RosterTableRow): boolean {
   const name = joinCells(row, NAME_FIELDS);
   const roles = [row.getCell("role"), row.getCell("position"), row.getCell("shirtNumber")];
   return (
@@ -75,7 +75,7 @@ function isStaffRow(row: RosterRow): boolean {
   );
 }
 
-function isSectionHeading(row: RosterRow): boolean {
+function isSectionHeading(row: RosterTableRow): boolean {
   if (isKeyword(joinCells(row, NAME_FIELDS), HEADING_KEYWORDS)) return true;
   const hasOneCell = row.cells.filter(Boolean).length === 1;
   return (
@@ -87,13 +87,13 @@ function isSectionHeading(row: RosterRow): boolean {
 }
 
 /** Leaves out the other columns, which hold parents' names and addresses. */
-function describeRow(row: RosterRow): RowSource {
+function describeRow(row: RosterTableRow): RowSource {
   const text =
     joinCells(row, ["shirtNumber", ...NAME_FIELDS]) || joinCells(row, ["position", "role"]);
   return { lineNumber: row.lineNumber, text };
 }
 
-function readEntry(row: RosterRow, header: RosterRow): RosterEntry {
+function readEntry(row: RosterTableRow, header: RosterTableRow): RosterEntry {
   const numberCell = row.getCell("shirtNumber");
   const shirtNumber = parseShirtNumber(numberCell);
   return {
