@@ -1,6 +1,6 @@
 import { nextSaturday } from "date-fns/nextSaturday";
 
-import type { Match, Team } from "../schemas";
+import type { HomeAway, Match, Team } from "../schemas";
 import { getLocalTime, toDeviceDate } from "../time";
 import type { MatchFormInput } from "./match-form";
 
@@ -20,6 +20,10 @@ export function findLastUsedTeam(
   const teamsById = new Map(teams.map((team) => [team.id, team]));
   const lastMatch = sortByNewestCreation(matches).find((match) => teamsById.has(match.teamId));
   return lastMatch ? teamsById.get(lastMatch.teamId) : teams[0];
+}
+
+export function getDefaultVenueId(team: Team | undefined, homeAway: HomeAway): string | undefined {
+  return homeAway === "home" ? team?.defaultVenueId : undefined;
 }
 
 export function getMatchFormDefaults(

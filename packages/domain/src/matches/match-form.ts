@@ -29,9 +29,10 @@ export function createDraftMatch(
   return { ...origin, ...fields, startsAt, status: "draft", replies: {} };
 }
 
-/** `date` and `time` are read in the match's own zone, wherever the device is. */
+/** `date` and `time` are read in the match's own zone. Only a draft changes its team. */
 export function applyMatchForm(match: Match, { date, time, ...fields }: MatchFormValues): Match {
-  return { ...match, ...fields, startsAt: toZonedTimestamp(date, time, match.timeZone) };
+  const { teamId } = match.status === "draft" ? fields : match;
+  return { ...match, ...fields, teamId, startsAt: toZonedTimestamp(date, time, match.timeZone) };
 }
 
 export function toMatchFormInput(match: Match): MatchFormInput {

@@ -13,11 +13,6 @@ export function defineKeywords(
   return new Map(keys.filter(Boolean).map((key, rank) => [key, rank]));
 }
 
-/** Ranks all of `preferred` before `others`. */
-export function mergeKeywords(preferred: Keywords, others: Keywords): Keywords {
-  return new Map([...preferred.keys(), ...others.keys()].map((key, rank) => [key, rank]));
-}
-
 /** Folds letter case, accents and compatibility forms such as full-width digits and `º`. */
 export function foldCell(text: string): string {
   return foldText(text.normalize("NFKC"));

@@ -13,8 +13,11 @@ const HEADER_SEARCH_LENGTH = 16_000;
 /** Bounds the work on empty rows, which do not count towards the row limit. */
 const MAX_LINE_COUNT = 100_000;
 
-/** The header keywords of each field. */
-export type ColumnKeywords<Field extends string> = ReadonlyMap<Field, Keywords>;
+/** Gives the rank of a header's comparison key, or undefined for another field's header. */
+export type HeaderRanks = Pick<Keywords, "get">;
+
+/** Of several entries for one field, the first that matches a header applies. */
+export type ColumnHeaders<Field extends string> = readonly [Field, HeaderRanks][];
 
 export interface TableRow<Field extends string> extends RowSource {
   cells: string[];
@@ -68,7 +71,7 @@ function readCsvRows(text: string, delimiter: string, maxRowCount: number): CsvR
 /** Returns the index of the key with the lowest rank in `keywords`. Of equal keys, it prefers an unused one. */
 function findColumnIndex(
   keys: string[],
-  keywords: Keywords,
+  keywords: HeaderRanks,
   usedIndexes: number[],
 ): number | undefined {
   const [bestColumn] = keys
@@ -82,12 +85,13 @@ function findColumnIndex(
 
 function findColumnIndexes<Field extends string>(
   cells: string[],
-  columns: ColumnKeywords<Field>,
+  columns: ColumnHeaders<Field>,
 ): Map<Field, number> {
   const keys = cells.map(toComparisonKey);
   const keysWithoutHints = cells.map((cell) => toComparisonKey(cell.replace(/[([].*/, "")));
   const columnIndexes = new Map<Field, number>();
   for (const [field, keywords] of columns) {
+    if (columnIndexes.has(field)) continue;
     const usedIndexes = [...columnIndexes.values()];
     const index =
       findColumnIndex(keys, keywords, usedIndexes) ??
@@ -115,7 +119,7 @@ function isPlausibleLayout(
 // Papa Parse guesses a delimiter from equal cell counts, which title rows and ragged rows defeat.
 function findLayout<Field extends string>(
   text: string,
-  columns: ColumnKeywords<Field>,
+  columns: ColumnHeaders<Field>,
 ): Layout<Field> | undefined {
   const sample = text.slice(0, HEADER_SEARCH_LENGTH);
   const layouts = DELIMITERS.filter((delimiter) => sample.includes(delimiter)).flatMap(
@@ -154,7 +158,7 @@ function hasRepeatedColumns(headerCells: string[]): boolean {
 /** Reads delimited text by its header row. Returns undefined when it has none. */
 export function readTable<Field extends string>(
   text: string,
-  columns: ColumnKeywords<Field>,
+  columns: ColumnHeaders<Field>,
 ): Table<Field> | undefined {
   const layout = findLayout(text, columns);
   if (!layout) return undefined;

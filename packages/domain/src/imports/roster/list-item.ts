@@ -17,23 +17,29 @@ export interface ListItem {
   isStaff: boolean;
 }
 
+/** `- `, `• `, `a) ` */
 const BULLET = /^(?:[-–—•·◦‣●○>] ?|[*+] |[a-z]\) )/;
+/** `7`, a spreadsheet's `7.0`, or `7.` and `7)` with an ordinal mark */
 const LEADING_NUMBER = /^(\d{1,4})(?:\.0\b|([.)º°])|\b)/;
+/** `#7`, `Nr. 7`, `nº 7` */
 const MARKED_NUMBER = /(?:#|\bn[or]\.?|\bn\.?[º°]) ?(\d+)/gi;
 const TRAILING_NUMBER = / (\d{1,3})$/;
+const NUMBER_PART = /^\p{N}{1,3}(?:\.0)?$/u;
 /** A capitalised word is a position or role only after a full name: "Tom Keeper" has neither. */
-const TRAILING_LABELS = [
-  /^(\S+ .+) (\S+ \S+)$/,
-  /^(\S+ .+) (\S+)$/,
-  /^(.+) ([A-Z]{2,3}|\p{Ll}+)$/u,
+const LABELLED_NAME_PATTERNS = [
+  /^(?<name>\S+ .+) (?<label>\S+ \S+)$/, // Kai Ng Left Back
+  /^(?<name>\S+ .+) (?<label>\S+)$/, // Kai Ng Keeper
+  /^(?<name>.+) (?<label>[A-Z]{2,3}|\p{Ll}+)$/u, // Kai GK, Kai keeper
+  /^(?<label>[A-Z]{2,3}) (?<name>.+)$/, // GK Kai
 ];
-const PART_SEPARATOR = /[;,|:()[\]]| [-/] |^ ?-|[–—·]/;
+/** Punctuation between a name, a number and a remark, but not inside `Jean-Luc` or `10:30` */
+const PART_SEPARATOR = /[;,|()[\]]|(?<!\d):|:(?!\d)| [-/](?: |$)|^ ?-|[–—·]/;
 /** Bounds the work on a line. Later parts are other columns or remarks. */
 const MAX_PART_COUNT = 20;
 
-function splitTrailingLabel(part: string): string[] {
-  for (const pattern of TRAILING_LABELS) {
-    const [, name, label] = pattern.exec(part) ?? [];
+function splitNameAndLabel(part: string): string[] {
+  for (const pattern of LABELLED_NAME_PATTERNS) {
+    const { name, label } = pattern.exec(part)?.groups ?? {};
     if (name && label && (isPlayerLabel(label) || isKeyword(label, STAFF_KEYWORDS)))
       return [name, label];
   }
@@ -47,7 +53,7 @@ function splitParts(text: string): string[] {
     .map((part) => part.trim())
     .filter(hasContent)
     .slice(0, MAX_PART_COUNT)
-    .flatMap((part) => (isPlayerLabel(part) ? [part] : splitTrailingLabel(part)));
+    .flatMap((part) => (isPlayerLabel(part) ? [part] : splitNameAndLabel(part)));
 }
 
 export function isPlayerLabel(part: string): boolean {
@@ -69,7 +75,7 @@ export function parseListItem(itemText: string): ListItem {
   );
   const [prefix = "", leadingNumber, ordinalMark] = LEADING_NUMBER.exec(text) ?? [];
   const parts = splitParts(text.slice(prefix.length));
-  const otherNumbers = parts.filter((part) => /^\p{N}{1,3}(?:\.0)?$/u.test(part));
+  const otherNumbers = parts.filter((part) => NUMBER_PART.test(part));
   const [firstPart = "", ...otherParts] = parts.filter(
     (part) => hasLetter(part) && !isPlayerLabel(part),
   );

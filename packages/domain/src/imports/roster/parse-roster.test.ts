@@ -48,6 +48,8 @@ describe("tables", () => {
     "Rückennummer;Name;Vorname;Position",
     "Número;Apelido;Nome;Posição",
     "jersey_number;lastName;firstName;pos",
+    "Player Jersey Number;Player Surname;Player First Name;Position",
+    "N.º da camisola;Apelido do atleta;Nome do atleta;Posição",
   ])("recognises the header %s", (header) => {
     expect(parseRoster(`${header}\n4;Vidal;Mía;DF`).players).toEqual([
       { displayName: "Mía Vidal", shirtNumber: 4, position: "DF" },
@@ -90,6 +92,12 @@ describe("tables", () => {
     ["Name,Child's first name,Child's surname\nAnn Hart,Finn,Hart", "Finn Hart"],
     ["Child,First name,Last name\nFinn Hart,Ann,Hart", "Finn Hart"],
     ["Name;Name des Kindes\nAnn Hart;Finn Hart", "Finn Hart"],
+    ["Name,Child's name (first and last)\nAnn Hart,Finn Hart", "Finn Hart"],
+    ["First,Last,Participant First,Participant Last\nAnn,Lee,Finn,Hart", "Finn Hart"],
+    ["Nombre y apellidos,Nombre y apellidos del jugador/a\nAna Gil,Hugo Ruiz", "Hugo Ruiz"],
+    ["Nom et prénom,Nom et prénom de l'enfant\nDupont Marc,Dupont Léa", "Léa Dupont"],
+    ["Vor- und Nachname,Vor- und Nachname des Kindes\nEva Roth,Finn Roth", "Finn Roth"],
+    ["Nome do encarregado,Nome completo do atleta\nRita Sousa,Tiago Sousa", "Tiago Sousa"],
     ["Nombre;1er Apellido;2º Apellido\nHugo;Martín;López", "Hugo Martín"],
   ])("reads the name in %j as %s", (text, name) => {
     expect(parseNames(text)).toEqual([name]);

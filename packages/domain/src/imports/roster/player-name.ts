@@ -3,9 +3,13 @@ import type { RosterEntry } from "./roster-entry";
 
 export type PlayerName = Pick<RosterEntry, "displayName" | "firstName">;
 
+/** `Jr.`, `III` or an initial */
 const NAME_SUFFIX = /^(?:jr|sr|ii|iii|iv|\p{L})\.?$/iu;
-const EMAIL_ADDRESS = /(^|[\s,;|(<])[^\s,;|(<@]+@[^\s,;|)]+/g;
+/** `ann@example.com` or `<ann@example.com>`. The group is the separator before it. */
+const EMAIL_ADDRESS = /(^|[\s,;|(])[^\s,;|(@]+@[^\s,;|)]+/g;
+/** `12/03/2015`, `2015-03-12` */
 const DATE = /\b\d{1,4}[./-]\d{1,2}[./-]\d{2,4}\b/g;
+/** Seven or more digits: `+44 7700 900123`, `(555) 010-0100` */
 const PHONE_NUMBER = /[+(]{0,2}\d(?:[ ./()-]{0,2}\d){6,}/g;
 
 /** Removes email addresses, phone numbers and dates of birth. */

@@ -1,14 +1,19 @@
-import { defineKeywords, type Keywords, mergeKeywords } from "../input/keywords";
+import { defineKeywords, isKeyword, type Keywords, toComparisonKey } from "../input/keywords";
+import type { ColumnHeaders, HeaderRanks } from "../input/table";
 
-/** Beside one of these, a plain name column holds the parent who filled in a form. */
-export const CHILD_NAME_HEADERS = defineKeywords({
-  en: "player name, players name, player full name, players full name, name of player, child name, childs name, child full name, childs full name, name of child, child",
-  es: "nombre del jugador, nombre de la jugadora, nombre del jugador a, nombre del nino, nombre del nino a, nombre del hijo, nombre del hijo a",
-  it: "nome giocatore, nome del giocatore, nome atleta, nome del bambino, nome bambino, nome del figlio",
-  fr: "nom du joueur, nom de la joueuse, nom de l enfant, enfant",
-  de: "spielername, name des spielers, name des kindes, name kind, kind",
-  pt: "nome do jogador, nome do atleta, nome da crianca, nome do filho",
-});
+/** Marks a name header as the player's: "Child's first name", "Nombre y apellidos del jugador/a". */
+const PLAYER_QUALIFIERS = [
+  ...defineKeywords({
+    en: "player, players, child, childs, athlete, athletes, participant, participants, of player, of child",
+    es: "jugador, jugador a, del jugador, del jugador a, de la jugadora, del nino, del nino a, del hijo, del hijo a",
+    it: "giocatore, del giocatore, atleta, dell atleta, bambino, del bambino, del bambino a, del figlio",
+    fr: "joueur, du joueur, de la joueuse, enfant, de l enfant",
+    de: "spieler, des spielers, kind, des kindes",
+    pt: "do jogador, do atleta, da crianca, do filho",
+  }).keys(),
+];
+
+const CHILD_HEADERS = defineKeywords({ en: "child", fr: "enfant", de: "kind" });
 
 /** A full name, or the other half beside a first name column or a last name column. */
 const NAME_HEADERS = defineKeywords(
@@ -23,8 +28,7 @@ const NAME_HEADERS = defineKeywords(
   "name, names, nombre, nombres, nome, nom, player, players, athlete, member, member name, participant, jugador, jugadora, giocatore, giocatrice, calciatore, atleta, joueur, joueuse, spieler, spielerin, jogador, jogadora",
 );
 
-/** Name headers that state that the last name comes first. */
-export const LAST_NAME_FIRST_HEADERS = defineKeywords({
+const LAST_NAME_FIRST_HEADERS = defineKeywords({
   es: "apellidos y nombre, apellidos nombre",
   it: "cognome e nome, cognome nome",
   fr: "nom prenom, nom et prenom",
@@ -32,31 +36,31 @@ export const LAST_NAME_FIRST_HEADERS = defineKeywords({
 });
 
 const FIRST_NAME_HEADERS = defineKeywords({
-  en: "player first name, players first name, child first name, childs first name, first name, first names, first, given name, forename",
+  en: "first name, first names, first, given name, forename",
   es: "nombre de pila, primer nombre",
-  fr: "prenom du joueur, prenom de l enfant, prenom, prenoms",
-  de: "vorname des kindes, vorname kind, vorname, rufname",
+  fr: "prenom, prenoms",
+  de: "vorname, rufname",
   pt: "primeiro nome, nome proprio",
 });
 
 const LAST_NAME_HEADERS = defineKeywords({
-  en: "player last name, players last name, player surname, players surname, child last name, childs last name, child surname, childs surname, last name, last, surname, family name",
-  es: "apellidos del jugador, apellidos, apellido, primer apellido, 1er apellido, 1o apellido, apellido 1",
-  it: "cognome giocatore, cognome del giocatore, cognome atleta, cognome del bambino, cognome bambino, cognome",
+  en: "last name, last, surname, family name",
+  es: "apellidos, apellido, primer apellido, 1er apellido, 1o apellido, apellido 1",
+  it: "cognome",
   fr: "nom de famille",
-  de: "nachname des kindes, nachname kind, nachname, familienname",
+  de: "nachname, familienname",
   pt: "sobrenome, apelido, apelidos, ultimo nome",
 });
 
 // A low-priority header may be a row counter beside the real column.
 const SHIRT_NUMBER_HEADERS = defineKeywords(
   {
-    en: "shirt number, shirt no, shirt #, jersey number, jersey no, jersey #, squad number, squad no, squad #, kit number, kit no, kit #, preferred shirt number, player number, uniform number, uniform #",
+    en: "shirt number, shirt no, shirt #, jersey number, jersey no, jersey #, squad number, squad no, squad #, kit number, kit no, kit #, preferred shirt number, player shirt number, player jersey number, player number, uniform number, uniform #",
     es: "dorsal, no dorsal, numero de camiseta",
     it: "numero di maglia, numero maglia, n maglia",
     fr: "numero de maillot, numero maillot, n maillot, no maillot, dossard",
     de: "trikotnummer, trikot nr, ruckennummer, rucken nr",
-    pt: "numero da camisola, numero da camisa, no camisola",
+    pt: "numero da camisola, numero da camisa, no da camisola, no camisola",
   },
   "number, numero, nummer, no, nr, num, n, #, shirt, jersey, camiseta, maglia, maillot, trikot, camisola, camisa",
 );
@@ -104,8 +108,37 @@ export type RosterField =
   | "isNonPlayer"
   | "ignored";
 
-export const ROSTER_COLUMNS = new Map<RosterField, Keywords>([
-  ["name", mergeKeywords(CHILD_NAME_HEADERS, NAME_HEADERS)],
+/** Matches each of `headers` together with one of `PLAYER_QUALIFIERS`. */
+function qualifyHeaders(headers: Keywords): HeaderRanks {
+  return {
+    get: (key) =>
+      PLAYER_QUALIFIERS.filter((qualifier) => key.includes(qualifier))
+        .map((qualifier) => headers.get(key.replace(qualifier, "")))
+        .find((rank) => rank !== undefined),
+  };
+}
+
+function isQualifiedHeader(header: string, headers: Keywords): boolean {
+  return qualifyHeaders(headers).get(toComparisonKey(header)) !== undefined;
+}
+
+export function isChildNameHeader(header: string): boolean {
+  return isKeyword(header, CHILD_HEADERS) || isQualifiedHeader(header, NAME_HEADERS);
+}
+
+export function isLastNameFirstHeader(header: string): boolean {
+  return (
+    isKeyword(header, LAST_NAME_FIRST_HEADERS) || isQualifiedHeader(header, LAST_NAME_FIRST_HEADERS)
+  );
+}
+
+export const ROSTER_COLUMNS: ColumnHeaders<RosterField> = [
+  // Beside one of these four, a plain name column holds the parent who filled in a form.
+  ["name", qualifyHeaders(NAME_HEADERS)],
+  ["name", CHILD_HEADERS],
+  ["firstName", qualifyHeaders(FIRST_NAME_HEADERS)],
+  ["lastName", qualifyHeaders(LAST_NAME_HEADERS)],
+  ["name", NAME_HEADERS],
   ["firstName", FIRST_NAME_HEADERS],
   ["lastName", LAST_NAME_HEADERS],
   ["shirtNumber", SHIRT_NUMBER_HEADERS],
@@ -113,4 +146,4 @@ export const ROSTER_COLUMNS = new Map<RosterField, Keywords>([
   ["role", ROLE_HEADERS],
   ["isNonPlayer", NON_PLAYER_HEADERS],
   ["ignored", IGNORED_HEADERS],
-]);
+];

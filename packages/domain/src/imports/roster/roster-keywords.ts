@@ -23,7 +23,7 @@ export const POSITION_KEYWORDS = defineKeywords({
   es: "portero, portera, defensa, lateral, central, centrocampista, medio, mediocentro, extremo, delantero, delantera, pivote",
   it: "portiere, difensore, terzino, attaccante",
   fr: "gardien, gardienne, defenseur, defenseure, milieu, ailier, attaquant, attaquante, pivot",
-  de: "torwart, torhuter, torhuterin, abwehr, verteidiger, verteidigerin, mittelfeld, sturmerin, angriff",
+  de: "torwart, tw, torhuter, torhuterin, abwehr, verteidiger, verteidigerin, mittelfeld, sturmerin, angriff",
   pt: "guarda redes, goleiro, goleira, defesa, zagueiro, meia, avancado, avancada, atacante",
 });
 
@@ -50,6 +50,6 @@ export const GREETING_KEYWORDS = defineKeywords({
   es: "hola, buenas, buenos dias, gracias, muchas gracias, saludos, un saludo, un abrazo, nos vemos",
   it: "ciao, buongiorno, buonasera, grazie, saluti, a presto",
   fr: "bonjour, bonsoir, salut, merci, sportivement, cordialement, a bientot, bonne journee, bonne soiree",
-  de: "hallo, moin, servus, liebe, guten, danke, vielen dank, gruss, viele grusse, sportliche grusse, bis",
+  de: "hallo, moin, servus, liebe, guten, danke, vielen dank, gruss, viele grusse, sportliche grusse, lg, vg, bis",
   pt: "ola a, ola pessoal, bom dia, boa tarde, boa noite, obrigado, obrigada, abraco, um abraco, cumprimentos",
 });

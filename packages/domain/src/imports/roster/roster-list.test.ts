@@ -20,11 +20,15 @@ test.each([
   "- *Mateo Ruiz* (7) ⚽✅",
   "7️⃣ Mateo Ruiz",
   "7 Mateo Ruiz (captain)",
+  "7 Mateo Ruiz (from 10:30)",
   "7 Ruiz, Mateo",
   "7\tMateo\tRuiz",
   "Mateo,Ruiz,7,ann@example.com",
   '"Mateo Ruiz";"7";"12/03/2015"',
   "7 Mateo Ruiz +44 7700 900123",
+  "7 Mateo Ruiz - 07700 900123",
+  "7 Mateo Ruiz 12.03.2015",
+  "7 Mateo Ruiz <ann@example.com>",
   "7 Mateo Ruiz (mum: Ann 07700 900123)",
   "7 Mateo Ruiz - parent: Ann Ruiz",
   "[08/01/2027, 18:45:02] Pat Lane: 7 Mateo Ruiz",
@@ -154,15 +158,39 @@ test.each(["Mia & Mila Vidal (twins)", "- Mia y Mila Vidal"])("reads %s as two p
   expect(parseNames(line)).toEqual(["Mia Vidal", "Mila Vidal"]);
 });
 
-test.each(["Kai Ng GK", "Kai Ng, GK", "Kai Ng (GK)"])("reads the position in %s", (line) => {
-  expect(parseRoster(line).players).toEqual([{ displayName: "Kai Ng", position: "GK" }]);
-});
+test.each(["Kai Ng GK", "GK Kai Ng", "Kai Ng, GK", "Kai Ng (GK)"])(
+  "reads the position in %s",
+  (line) => {
+    expect(parseRoster(line).players).toEqual([{ displayName: "Kai Ng", position: "GK" }]);
+  },
+);
 
 test("does not take a role for a header", () => {
   expect(parseNames("Kai Ng,Player\nPat Lane,Staff\nMia Vidal,Player")).toEqual([
     "Kai Ng",
     "Mia Vidal",
   ]);
+});
+
+test.each([
+  "Meet 9:15 at the club",
+  "KO 10am",
+  "Ritrovo ore 14.30 al campo",
+  "RDV 9h30 au stade",
+  "Treffpunkt 10 Uhr",
+])("skips the line with a time in %s", (line) => {
+  expect(parseNames(`Kai Ng\nMia Vidal\n${line}`)).toEqual(["Kai Ng", "Mia Vidal"]);
+});
+
+test.each(["Bring shin pads and water", "Lugar: Campo Municipal"])(
+  "skips the remark %s below a numbered list",
+  (remark) => {
+    expect(parseNames(`Millbrook Lions\n1. Kai\n2. Mia\n\n${remark}`)).toEqual(["Kai", "Mia"]);
+  },
+);
+
+test.each(["Jan van Dijk", "Subs: Jan van Dijk"])("reads %s below a numbered list", (line) => {
+  expect(parseNames(`1. Kai\n2. Mia\n${line}`)).toEqual(["Kai", "Mia", "Jan van Dijk"]);
 });
 
 test("reads only the players of a call-up notice", () => {
@@ -178,6 +206,7 @@ test.each([
   ["Ciao a tutti", "A presto"],
   ["Bonjour à tous,", "Merci\nSportivement"],
   ["Hallo zusammen,", "Viele Grüße\nThomas"],
+  ["Moin", "LG Markus"],
   ["Bom dia", "Abraço"],
 ])("skips the greeting %j and the sign-off %j", (greeting, signOff) => {
   expect(parseNames(`${greeting}\nKai Ng\nOla Vidal\n${signOff}`)).toEqual(["Kai Ng", "Ola Vidal"]);

@@ -16,6 +16,11 @@ const MAX_NAME_WORD_COUNT = 7;
 /** Precedes each message of an exported WhatsApp chat: `08/01/2027, 18:45 - Pat: `. */
 const CHAT_EXPORT_PREFIX = /^[\d/.-]{6,10},? \d{1,2}:\d\d(?: [ap]\.? ?m\.?)? - [^:]{1,40}: /i;
 const TRAILING_YEAR = / 20\d\d$/;
+const LOWER_CASE_LAST_WORD = / \p{Ll}+\.?$/u;
+/** `9:45`, `14.30`, `14h`, `10am` or `10 Uhr`, but not the date `12.03.2015` */
+const CLOCK_TIME = /(?:^| )\d{1,2}(?:[:.h]\d\d(?![:.]?\d)|(?:h|[ap]m| Uhr)\b)/;
+/** `Coaching staff:`, `Assistant coaches`, `Staff tecnico` */
+const STAFF_HEADING = /^\W*(?:\w+ (?:staff|coaches)|staff \w+)\W*$/i;
 
 type SourceLine = ListLine & RowSource;
 
@@ -31,6 +36,8 @@ function isHeading({ label, items, text }: SourceLine): boolean {
   const [item] = items;
   if (!item || isKeyword(text, STAFF_KEYWORDS) || isKeyword(text, STANDALONE_HEADING_KEYWORDS))
     return true;
+  // A time in brackets is a remark about a player: "Kai (from 10:30)".
+  if (CLOCK_TIME.test(text.replace(/\(.*/, ""))) return true;
   if (label === undefined && !hasListMark(item) && isGreeting(text)) return true;
   const name = item.name.displayName;
   if (items.length > 1 || item.isStaff || item.leadingNumber !== undefined) return false;
@@ -40,15 +47,23 @@ function isHeading({ label, items, text }: SourceLine): boolean {
   return !hasListMark(item) && (name === "" ? item.position !== undefined : isSentence);
 }
 
-/** Counts the lines above a list in which every player is bulleted or counted. */
-function countTitleLines(lines: SourceLine[]): number {
-  const isListed = (line: SourceLine): boolean =>
-    line.items.some((item) => item.hasBullet || item.hasOrdinalMark);
-  const titleLineCount = Math.max(0, lines.findIndex(isListed));
-  const listLines = lines.slice(titleLineCount);
-  return listLines.length > 1 && listLines.every((line) => isListed(line) || isHeading(line))
-    ? titleLineCount
-    : 0;
+function isMarkedLine({ items }: SourceLine): boolean {
+  return items.some((item) => item.hasBullet || item.hasOrdinalMark);
+}
+
+/** "Kit: red" and "Bring shin pads" are remarks. "Jan van Dijk" is not. */
+function isRemark({ text, items }: SourceLine): boolean {
+  return text.includes(":") || LOWER_CASE_LAST_WORD.test(items[0]?.name.displayName ?? "");
+}
+
+/** Whether every player is bulleted or counted, so that the other lines are titles and remarks. */
+function hasMarkedPlayersOnly(lines: SourceLine[]): boolean {
+  const firstIndex = lines.findIndex(isMarkedLine);
+  const followingLines = firstIndex === -1 ? [] : lines.slice(firstIndex + 1);
+  return (
+    followingLines.length > 0 &&
+    followingLines.every((line) => isMarkedLine(line) || isRemark(line) || isHeading(line))
+  );
 }
 
 /** Whether the leading numbers count the lines: 1, 2, 3, starting again in each section. */
@@ -79,9 +94,7 @@ function toEntry(item: ListItem, isNumberedList: boolean): RosterEntry {
 
 /** "Coaching staff:" starts a section. "Hello parents, here is the list:" does not. */
 function isStaffHeading({ text }: SourceLine): boolean {
-  return (
-    isKeyword(text, STAFF_KEYWORDS) || /^\W*(?:\w+ (?:staff|coaches)|staff \w+)\W*$/i.test(text)
-  );
+  return isKeyword(text, STAFF_KEYWORDS) || STAFF_HEADING.test(text);
 }
 
 function hasShirtNumber({ items }: SourceLine): boolean {
@@ -125,13 +138,13 @@ export function readRosterList(text: string): (RosterEntry | SkippedRow)[] {
   const lines = parseLines(text);
   const signatureLine =
     lines.length > 3 && isGreeting(lines.at(-2)?.text ?? "") ? lines.at(-1) : undefined;
-  const titleLineCount = countTitleLines(lines);
+  const isMarkedList = hasMarkedPlayersOnly(lines);
   const isNumberedList = hasListNumbering(lines.flatMap((line) => line.items));
 
   let isStaffSection = false;
   return lines.flatMap((line, index) => {
     const previousLine = lines[index - 1];
-    const isOutsideList = index < titleLineCount || line === signatureLine;
+    const isOutsideList = (isMarkedList && !isMarkedLine(line)) || line === signatureLine;
     if (isHeading(line) || (isOutsideList && !line.label && !hasShirtNumber(line))) {
       isStaffSection = isStaffHeading(line);
       return [skipRow(line, "heading")];

@@ -10,7 +10,7 @@ import {
   type PlayerName,
   removePersonalDetails,
 } from "./player-name";
-import { CHILD_NAME_HEADERS, LAST_NAME_FIRST_HEADERS, type RosterField } from "./roster-columns";
+import { isChildNameHeader, isLastNameFirstHeader, type RosterField } from "./roster-columns";
 import {
   hasStaffTitle,
   isMissingValue,
@@ -41,8 +41,7 @@ function readName(row: RosterTableRow, header: RosterTableRow): PlayerName {
   });
   if (name === "") return joinName(firstName, lastName);
   if (firstName && lastName) {
-    const isParentName =
-      isKeyword(header.getCell("name"), CHILD_NAME_HEADERS) && !name.includes(firstName);
+    const isParentName = isChildNameHeader(header.getCell("name")) && !name.includes(firstName);
     return isParentName ? parseFullName(name) : joinName(firstName, lastName);
   }
   // "Name" is the last name beside "Vorname", and "Nombre" the first name beside "Apellidos".
@@ -50,8 +49,7 @@ function readName(row: RosterTableRow, header: RosterTableRow): PlayerName {
   if (lastName && !name.endsWith(` ${lastName}`)) return joinName(name, lastName);
 
   const fullName = parseFullName(name);
-  const isReversed =
-    !fullName.firstName && isKeyword(header.getCell("name"), LAST_NAME_FIRST_HEADERS);
+  const isReversed = !fullName.firstName && isLastNameFirstHeader(header.getCell("name"));
   return isReversed ? moveLastWordFirst(name) : fullName;
 }
 
