@@ -24,6 +24,12 @@ export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
     else setBlockedAction(data.action);
   });
 
+  function discardInput(action: NavigationAction): void {
+    // The screen stays when a form below it blocks the same action.
+    setBlockedAction(null);
+    navigation.dispatch(action);
+  }
+
   return {
     disableGuard() {
       isDisabled.current = true;
@@ -36,7 +42,7 @@ export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
         message={t("discard.message")}
         confirmLabel={t("discard.confirm")}
         cancelLabel={t("discard.cancel")}
-        onConfirm={() => navigation.dispatch(blockedAction)}
+        onConfirm={() => discardInput(blockedAction)}
         onClose={() => setBlockedAction(null)}
       />
     ),

@@ -1,10 +1,9 @@
 import { FONT_FAMILIES, useThemeColors, useThemeName } from "@squadsheet/ui";
-import { DefaultTheme, router, Stack, type Theme, ThemeProvider } from "expo-router";
+import { DefaultTheme, Stack, type Theme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAdapters } from "../adapters/context";
 import { OperationRefusalSheet } from "../features/polls/operation-refusal-sheet";
 import { UnreadableRecordsSheet, WriteFailureBanner } from "./storage-alerts";
 
@@ -26,13 +25,7 @@ function useNavigationTheme(): Theme {
 
 export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
-  const { notifications } = useAdapters();
   const colors = useThemeColors();
-
-  useEffect(
-    () => notifications.subscribeToReminderPress((matchId) => router.push(`/matches/${matchId}`)),
-    [notifications],
-  );
 
   return (
     <ThemeProvider value={useNavigationTheme()}>

@@ -8,6 +8,8 @@ import { type ReactElement, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useReminderNavigation } from "./use-reminder-navigation";
+
 const TAB_BAR_HEIGHT = 56;
 const HEADER_HEIGHT = 56;
 
@@ -29,6 +31,7 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
+  useReminderNavigation();
   return (
     <Tabs
       screenLayout={({ children }) => <TabInsetsProvider>{children}</TabInsetsProvider>}

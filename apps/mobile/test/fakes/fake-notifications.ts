@@ -7,6 +7,7 @@ export class FakeNotifications implements NotificationsAdapter {
   permissionRequestCount = 0;
   reminders: Reminder[] = [];
   private readonly pressListeners = new Set<(matchId: string) => void>();
+  private launchMatchId: string | undefined;
 
   getPermission = async () => this.permission;
 
@@ -22,12 +23,16 @@ export class FakeNotifications implements NotificationsAdapter {
 
   subscribeToReminderPress = (listener: (matchId: string) => void) => {
     this.pressListeners.add(listener);
+    if (this.launchMatchId) listener(this.launchMatchId);
+    this.launchMatchId = undefined;
     return () => {
       this.pressListeners.delete(listener);
     };
   };
 
+  /** A press before any subscription launches the app, and reaches the first subscriber at once. */
   pressReminder(matchId: string) {
+    if (this.pressListeners.size === 0) this.launchMatchId = matchId;
     for (const listener of this.pressListeners) listener(matchId);
   }
 }
