@@ -37,13 +37,18 @@ export function DayChangeSheet({
     onSaved();
   }
 
+  function closeUnlessStarting(): void {
+    // An upload cannot be cancelled, and it replaces the link that families have.
+    if (!isStarting) onClose();
+  }
+
   return (
     <MessageSheet
       icon={CalendarClock}
       tone="primary"
       title={t("dayChange.title")}
       message={t("dayChange.message")}
-      onClose={onClose}
+      onClose={closeUnlessStarting}
     >
       {error && <PollStartErrorBanner error={error} />}
       <Button

@@ -9,6 +9,7 @@ import {
 
 import {
   act,
+  advanceTime,
   fillField,
   navigateBack,
   pickDateTime,
@@ -169,6 +170,18 @@ describe("polling match", () => {
 
     expect(server.listPolls()).toMatchObject([{ startsAt: "2027-01-30T10:30:00+01:00" }]);
     expect(share.sharedTexts).toEqual([expect.stringContaining(server.listPolls()[0].id)]);
+  });
+
+  test('reports a failure of "Ask again" after an attempt to close its sheet', async () => {
+    const { server } = await renderEditor();
+    server.isTimingOut = true;
+    await saveWithDate("2027-01-30");
+    await pressButton("Ask again");
+
+    await pressButton("Close");
+    await advanceTime(10_000);
+
+    expect(screen.getByText("No connection. Poll not started.")).toBeOnTheScreen();
   });
 
   test('stays unchanged when "Ask again" fails', async () => {

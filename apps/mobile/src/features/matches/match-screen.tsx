@@ -1,3 +1,4 @@
+import { getLocalDate } from "@squadsheet/domain";
 import type { ReactElement } from "react";
 
 import { NotFoundScreen } from "../../navigation/not-found-screen";
@@ -9,9 +10,10 @@ import { MatchHeader } from "./match-header";
 import { type MatchOverview, type MatchProps, useMatchOverview } from "./use-match";
 
 function MatchView(props: MatchProps<MatchOverview>): ReactElement {
-  const { status, callUp } = props.match;
+  const { status, startsAt, callUp } = props.match;
   if (callUp) return <PublishedMatchView {...props} callUp={callUp} />;
-  if (status === "draft") return <DraftMatchView {...props} />;
+  // The key drops a reply date that was chosen for another match day.
+  if (status === "draft") return <DraftMatchView key={getLocalDate(startsAt)} {...props} />;
   if (status === "polling") return <PollingMatchView {...props} />;
   return <CancelledMatchView {...props} />;
 }

@@ -3,6 +3,7 @@ import { buildMatch, buildPlayer, buildTeam } from "@squadsheet/domain/factories
 import {
   advanceTime,
   fillField,
+  navigateBack,
   pickDateTime,
   pressButton,
   pressControl,
@@ -12,6 +13,11 @@ import {
 
 function renderDraft({ team = buildTeam(), match = buildMatch() } = {}) {
   return renderApp({ url: "/matches/match-1", teams: [team], matches: [match] });
+}
+
+async function openEditor() {
+  await pressButton("More options");
+  await pressButton("Edit match");
 }
 
 test("acceptance check 2: a new match shows its link and is Polling once its poll starts", async () => {
@@ -118,12 +124,61 @@ test("adds the chosen reply date to the poll message", async () => {
   expect(share.sharedTexts).toEqual([expect.stringContaining("Reply by Thursday 14 January")]);
 });
 
-test("refuses a reply date after the match", async () => {
+test.each([
+  ["before today", "2027-01-07"],
+  ["after the match", "2027-01-17"],
+])("refuses a reply date %s", async (_, date) => {
   await renderDraft();
 
-  await pickDateTime(/Reply by/, "2027-01-17");
+  await pickDateTime(/Reply by/, date);
 
-  expect(screen.getByText("Choose the match day or an earlier day")).toBeOnTheScreen();
+  expect(screen.getByText("Choose a day from today to the match day")).toBeOnTheScreen();
+});
+
+test("drops the reply date when the match moves to another day", async () => {
+  const { share } = await renderDraft();
+  await pickDateTime(/Reply by/, "2027-01-14");
+  await openEditor();
+  await pickDateTime(/^Date/, "2027-01-10");
+  await pressButton("Save match");
+
+  await pressButton("Start availability poll");
+
+  expect(share.sharedTexts).toEqual([expect.not.stringContaining("Reply by")]);
+});
+
+describe("a slow upload", () => {
+  async function startSlowUpload() {
+    const app = await renderApp({
+      url: "/matches/match-1",
+      teams: [buildTeam(), buildTeam({ id: "team-2", name: "U10 Girls" })],
+      matches: [buildMatch()],
+    });
+    app.server.latencyMs = 5000;
+    await pressButton("Start availability poll");
+    return app;
+  }
+
+  test("opens no share sheet over another screen", async () => {
+    const { share } = await startSlowUpload();
+    await navigateBack();
+
+    await advanceTime(5000);
+
+    expect(share.sharedTexts).toEqual([]);
+  });
+
+  test("fixes the team although the editor was opened on the draft", async () => {
+    const { storage } = await startSlowUpload();
+    await openEditor();
+    await pressButton("Team, U12 A");
+    await pressControl("radio", "U10 Girls");
+    await advanceTime(5000);
+
+    await pressButton("Save match");
+
+    expect((await storage.readData()).matches["match-1"].teamId).toBe("team-1");
+  });
 });
 
 describe("reminder", () => {

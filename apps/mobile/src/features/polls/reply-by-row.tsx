@@ -1,4 +1,4 @@
-import { addDaysToDate, getLocalDate } from "@squadsheet/domain";
+import { addDaysToDate, getLocalDate, toDeviceDate } from "@squadsheet/domain";
 import { IconButton, ListRow, useShowToast, XStack, YStack } from "@squadsheet/ui";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import X from "lucide-react-native/icons/x";
@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { useAdapters } from "../../adapters/context";
 import { useFormatDate } from "../../i18n/use-format-date";
+import { useCurrentTime } from "../matches/use-current-time";
 
 interface ReplyByRowProps {
   startsAt: string;
@@ -20,11 +21,13 @@ export function ReplyByRow({ startsAt, replyByDate, onChange }: ReplyByRowProps)
   const formatDate = useFormatDate();
   const showToast = useShowToast();
   const [isPicking, setIsPicking] = useState(false);
+  const today = toDeviceDate(useCurrentTime());
   const matchDate = getLocalDate(startsAt);
+  const defaultDate = matchDate > today ? addDaysToDate(matchDate, -1) : matchDate;
 
   function confirmDate(date: string): void {
     setIsPicking(false);
-    if (date > matchDate) showToast({ message: t("replyBy.afterMatch") });
+    if (date < today || date > matchDate) showToast({ message: t("replyBy.outOfRange") });
     else onChange(date);
   }
 
@@ -51,7 +54,7 @@ export function ReplyByRow({ startsAt, replyByDate, onChange }: ReplyByRowProps)
         <DateTimePicker
           mode="date"
           title={t("replyBy.title")}
-          value={replyByDate ?? addDaysToDate(matchDate, -1)}
+          value={replyByDate ?? defaultDate}
           onConfirm={confirmDate}
           onCancel={() => setIsPicking(false)}
         />

@@ -1,4 +1,5 @@
 import { checkPollPreconditions, type PollPreconditionError } from "@squadsheet/domain";
+import { useNavigation } from "expo-router";
 import { useCallback, useState } from "react";
 
 import { getMatchTeam, useAppStoreApi } from "../../store";
@@ -18,6 +19,7 @@ interface PollLaunch {
 /** Checks the match, uploads its poll, calls `onStarted` and opens the share sheet. */
 export function usePollLaunch(matchId: string, onStarted?: () => void): PollLaunch {
   const store = useAppStoreApi();
+  const navigation = useNavigation();
   const { startPoll, isStarting } = useStartPoll();
   const sharePoll = useSharePoll(matchId);
   const [error, setError] = useState<PollStartError>();
@@ -34,7 +36,10 @@ export function usePollLaunch(matchId: string, onStarted?: () => void): PollLaun
     setError(preconditionError);
     if (preconditionError) return;
 
-    if (await startPoll(matchId, options)) {
+    const pollingMatch = await startPoll(matchId, options);
+    // The coach may have left the screen during a slow upload.
+    if (!navigation.isFocused()) return;
+    if (pollingMatch) {
       onStarted?.();
       await sharePoll();
     } else {
