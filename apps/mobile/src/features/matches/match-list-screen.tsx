@@ -73,7 +73,8 @@ export function MatchListScreen(): ReactElement {
   const hasTeam = teams.length > 0;
   const newMatchAction = {
     label: t("list.newMatch"),
-    onPress: () => router.navigate("/matches/new"),
+    onPress: () =>
+      router.navigate({ pathname: "/matches/new", params: { teamId: filterTeam?.id } }),
   };
   const importAction = { label: t("list.importFixtures"), onPress: startImport };
   const teamFilter = teams.length > 1 && (

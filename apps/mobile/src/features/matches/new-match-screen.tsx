@@ -69,10 +69,12 @@ function NewMatchForm({ initialTeam, matches }: NewMatchFormProps): ReactElement
   );
 }
 
-export function NewMatchScreen(): ReactElement {
+/** Without `teamId`, the form starts with the last used team. */
+export function NewMatchScreen({ teamId }: { teamId?: string }): ReactElement {
   const { t } = useTranslation("matches");
   const matches = Object.values(useAppStore((state) => state.matches));
-  const team = findLastUsedTeam(useActiveTeams(), matches);
+  const teams = useActiveTeams();
+  const team = teams.find(({ id }) => id === teamId) ?? findLastUsedTeam(teams, matches);
   return (
     <>
       <ScreenHeader title={t("list.newMatch")} />

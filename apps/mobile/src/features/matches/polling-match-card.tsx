@@ -5,12 +5,13 @@ import {
   getActivePlayers,
   type Match,
 } from "@squadsheet/domain";
-import { Text, Touchable, XStack, YStack } from "@squadsheet/ui";
+import { IconLabel, Text, Touchable, XStack, YStack } from "@squadsheet/ui";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAppStore } from "../../store";
+import { usePollStatus } from "../polls/use-poll-status";
 import { MatchCard } from "./match-card";
 
 const SEGMENT_COLORS = {
@@ -40,6 +41,7 @@ function ReplySegments({ counts }: { counts: AnswerCounts }): ReactElement {
 export function PollingMatchCard({ match }: { match: Match }): ReactElement | null {
   const { t } = useTranslation("matches");
   const team = useAppStore((state) => state.teams[match.teamId]);
+  const status = usePollStatus(match.id);
   if (!team) return null;
   const counts = countAnswers(match.replies, getActivePlayers(team));
   return (
@@ -55,6 +57,7 @@ export function PollingMatchCard({ match }: { match: Match }): ReactElement | nu
             {t("list.noReply", { count: counts.none })}
           </Text>
         </XStack>
+        {status && <IconLabel icon={status.icon} color="onBrandSurface" label={status.title} />}
       </MatchCard>
     </Touchable>
   );
