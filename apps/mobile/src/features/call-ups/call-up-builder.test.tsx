@@ -39,10 +39,10 @@ const matchWithoutPlayer5 = buildPublishedMatch({
   }),
 });
 
-function renderBuilder({ match = {}, pastMatches = [] } = {}) {
+function renderBuilder({ team = {}, match = {}, pastMatches = [] } = {}) {
   return renderApp({
     url: "/matches/match-1/call-up",
-    teams: [buildTeam({ players: buildPlayers(5), defaultKit: "Red home" })],
+    teams: [buildTeam({ players: buildPlayers(5), defaultKit: "Red home", ...team })],
     venues: [buildVenue()],
     matches: [buildPollingMatch({ replies, venueId: "venue-1", ...match }), ...pastMatches],
   });
@@ -82,6 +82,16 @@ describe("selection", () => {
     await pressButton("Select all");
 
     expect(screen.getByText("3 selected")).toBeOnTheScreen();
+  });
+
+  test('has no "Clear" button once the only available player declines', async () => {
+    const { server } = await renderBuilder({
+      match: { replies: { "player-3": buildFamilyReply("available") } },
+    });
+
+    await act(async () => server.voteAsFamily(buildPoll().id, "#3 Player 3", "unavailable"));
+
+    expect(screen.queryByRole("button", { name: "Clear" })).toBeNull();
   });
 
   test.each([
@@ -181,6 +191,24 @@ describe("details", () => {
     await pressButton("Preview");
 
     expect(screen.getAllByText("The meeting time cannot be after kick-off")).not.toHaveLength(0);
+  });
+
+  test("give a home match without a venue the team's default venue", async () => {
+    await renderBuilder({ team: { defaultVenueId: "venue-1" }, match: { venueId: undefined } });
+    await pressButton("Select all");
+
+    await pressButton("Preview");
+
+    expect(screen.getByText("📍 Riverside Park, Mill Lane")).toBeOnTheScreen();
+  });
+
+  test("give an away match no default venue", async () => {
+    await renderBuilder({
+      team: { defaultVenueId: "venue-1" },
+      match: { homeAway: "away", venueId: undefined },
+    });
+
+    expect(screen.getByText("Choose a venue")).toBeOnTheScreen();
   });
 
   test("block the preview without a venue", async () => {

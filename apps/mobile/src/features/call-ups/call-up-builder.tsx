@@ -46,7 +46,7 @@ export function CallUpBuilder({ match, team }: MatchProps): ReactElement {
     control,
     handleSubmit,
     formState: { errors },
-  } = useDraftForm(match, draft);
+  } = useDraftForm({ match, team }, draft);
   const fieldError = useFieldError(errors.meetTime ?? errors.kit ?? errors.venueId ?? errors.note);
   const [declinedPlayer, setDeclinedPlayer] = useState<Player | null>(null);
   const selectionProps = { match, team, draft, updateDraft };

@@ -28,7 +28,7 @@ export function NoticePreviewScreen({ matchId }: { matchId: string }): ReactElem
   if (!publication) return <NotFoundScreen />;
 
   const previewMatch = publishCallUp(publication.match, { ...publication, now });
-  const sheetProps = { publication, onContinue: closePollAndPublish, onClose: dismissPrompt };
+  const sheetProps = { onContinue: closePollAndPublish, onClose: dismissPrompt };
   return (
     <>
       <ScreenHeader title={t("notice.title")} />
@@ -54,8 +54,10 @@ export function NoticePreviewScreen({ matchId }: { matchId: string }): ReactElem
           buildMessage={(language) => buildNoticeMessage(previewMatch, publication.team, language)}
         />
       </Screen>
-      {prompt === "mapLink" && <MapLinkSheet {...sheetProps} />}
-      {prompt === "declinedPlayers" && <DeclinedPlayersSheet {...sheetProps} />}
+      {prompt === "mapLink" && <MapLinkSheet {...sheetProps} venue={publication.venue} />}
+      {prompt === "declinedPlayers" && (
+        <DeclinedPlayersSheet {...sheetProps} publication={publication} />
+      )}
       {prompt === "closeFailure" && (
         <CloseFailureSheet {...sheetProps} onPublishAnyway={publishAndShare} />
       )}

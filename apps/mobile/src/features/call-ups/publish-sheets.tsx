@@ -1,4 +1,9 @@
-import { buildMapLink, confirmDeclinedPlayers, getUnconfirmedDeclines } from "@squadsheet/domain";
+import {
+  buildMapLink,
+  confirmDeclinedPlayers,
+  getUnconfirmedDeclines,
+  type Venue,
+} from "@squadsheet/domain";
 import { Button, MessageSheet, Text } from "@squadsheet/ui";
 import { router } from "expo-router";
 import ExternalLink from "lucide-react-native/icons/external-link";
@@ -13,17 +18,16 @@ import { useOpenLink } from "../venues/use-open-link";
 import type { Publication } from "./publication";
 
 interface PublishSheetProps {
-  publication: Publication;
-  /** Starts publishing again. */
+  /** Resumes publishing or sharing. */
   onContinue: () => void;
   onClose: () => void;
 }
 
 export function MapLinkSheet({
-  publication: { venue },
+  venue,
   onContinue,
   onClose,
-}: PublishSheetProps): ReactElement {
+}: PublishSheetProps & { venue: Venue }): ReactElement {
   const { t } = useTranslation("callUps");
   const { saveVenue } = useAppActions();
   const openLink = useOpenLink();
@@ -55,7 +59,7 @@ export function DeclinedPlayersSheet({
   publication: { match, team, draft },
   onContinue,
   onClose,
-}: PublishSheetProps): ReactElement {
+}: PublishSheetProps & { publication: Publication }): ReactElement {
   const { t } = useTranslation("callUps");
   const { updateMatch } = useAppActions();
   // Fixed on opening, so that the coach confirms exactly the names that they have read.
@@ -91,7 +95,7 @@ export function DeclinedPlayersSheet({
   );
 }
 
-interface CloseFailureSheetProps extends Omit<PublishSheetProps, "publication"> {
+interface CloseFailureSheetProps extends PublishSheetProps {
   onPublishAnyway: () => void;
 }
 

@@ -6,7 +6,6 @@ import {
   type Player,
 } from "@squadsheet/domain";
 import {
-  Button,
   Card,
   flattenSections,
   IconLabel,
@@ -22,7 +21,6 @@ import {
 } from "@squadsheet/ui";
 import Lock from "lucide-react-native/icons/lock";
 import MapPin from "lucide-react-native/icons/map-pin";
-import Share from "lucide-react-native/icons/share";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -33,7 +31,7 @@ import { AnswerBadge } from "../polls/answer-badge";
 import { OpenLinkBanner } from "../polls/poll-banners";
 import { usePollField } from "../polls/use-poll-field";
 import { useOpenLink } from "../venues/use-open-link";
-import { useShareNotice } from "./use-share-notice";
+import { ShareAgainButton } from "./share-again-button";
 
 function DetailTile({ label, value }: { label: string; value: string }): ReactElement {
   return (
@@ -89,7 +87,6 @@ function CallUpDetails({ match, team, callUp }: PublishedMatchViewProps): ReactE
 
 export function PublishedMatchView({ match, team, callUp }: PublishedMatchViewProps): ReactElement {
   const { t } = useTranslation(["callUps", "matches", "polls"]);
-  const shareNotice = useShareNotice(match.id);
   const isPollOpen = usePollField(match.id, "state") === "open";
   const { rosterSnapshot, selectedPlayerIds } = callUp;
   const otherPlayerIds = Object.keys(rosterSnapshot).filter(
@@ -139,7 +136,7 @@ export function PublishedMatchView({ match, team, callUp }: PublishedMatchViewPr
       renderItem={renderItem}
       listHeader={<CallUpDetails match={match} team={team} callUp={callUp} />}
       listFooter={<NoteCard title={t("matches:editor.notes")} note={match.notes} />}
-      footer={<Button label={t("published.shareAgain")} icon={Share} onPress={shareNotice} />}
+      footer={<ShareAgainButton match={match} />}
     />
   );
 }

@@ -1,4 +1,5 @@
 import {
+  buildCallUp,
   buildCallUpDraft,
   buildPoll,
   buildPollingMatch,
@@ -214,6 +215,31 @@ describe("a published match", () => {
 
     expect(share.sharedTexts[0]).toContain("Meet 10:15 · Kick-off 11:00");
     expect(share.sharedTexts[0]).toContain("Kit: Blue away");
+  });
+
+  describe("whose venue has since got an unconfirmed link", () => {
+    const venue = buildVenue({ coordinates: undefined });
+    const records = {
+      venues: [venue],
+      matches: [buildPublishedMatch({ venueId: venue.id, callUp: buildCallUp({ venue }) })],
+    };
+
+    test("is not shared before the link is confirmed", async () => {
+      const { share } = await renderPublishedMatch(records);
+
+      await pressButton("Share again");
+
+      expect(share.sharedTexts).toEqual([]);
+    });
+
+    test("is shared once the link is confirmed", async () => {
+      const { share } = await renderPublishedMatch(records);
+      await pressButton("Share again");
+
+      await pressButton("The link is right");
+
+      expect(share.sharedTexts).toHaveLength(1);
+    });
   });
 
   test("is read-only once its day has passed", async () => {

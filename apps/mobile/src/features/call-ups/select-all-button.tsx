@@ -12,11 +12,13 @@ export function SelectAllButton({
   team,
   draft,
   updateDraft,
-}: MatchProps & DraftEditor): ReactElement {
+}: MatchProps & DraftEditor): ReactElement | null {
   const { t } = useTranslation("callUps");
   const playerIds = getActivePlayers(team)
     .map((player) => player.id)
     .filter((playerId) => isAvailable(match.replies[playerId]));
+  if (playerIds.length === 0) return null;
+
   const areAllSelected = playerIds.every((playerId) => draft.selectedPlayerIds.includes(playerId));
   const changeSelection = areAllSelected ? deselectPlayers : selectPlayers;
   return (

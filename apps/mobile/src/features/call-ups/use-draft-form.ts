@@ -5,26 +5,29 @@ import {
   type CallUpFormInput,
   callUpFormSchema,
   type CallUpFormValues,
-  type Match,
+  getDefaultVenueId,
   toDraftFormInput,
 } from "@squadsheet/domain";
 import { useEffect } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { useAppActions } from "../../store";
+import type { MatchProps } from "../matches/use-match";
 
-/** The builder's details form. Each change is stored, so that it survives leaving the screen. */
+/** The builder's details form. Its values are stored, so that they survive leaving the screen. */
 export function useDraftForm(
-  match: Match,
+  { match, team }: MatchProps,
   draft: CallUpDraft,
 ): UseFormReturn<CallUpFormInput, unknown, CallUpFormValues> {
   const { updateMatch } = useAppActions();
+  // A team can get its default venue after its fixtures are imported.
+  const venueId = match.venueId ?? getDefaultVenueId(team, match.homeAway);
   const form = useForm({
     resolver: zodResolver(callUpFormSchema),
     mode: "onChange",
-    defaultValues: toDraftFormInput(match, draft),
+    defaultValues: toDraftFormInput({ ...match, venueId }, draft),
   });
-  const { subscribe } = form;
+  const { getValues, subscribe } = form;
 
   useEffect(() => {
     function storeInput({ values }: { values: CallUpFormInput }): void {
@@ -32,8 +35,9 @@ export function useDraftForm(
         current.callUpDraft ? applyDraftFormInput(current, current.callUpDraft, values) : current,
       );
     }
+    storeInput({ values: getValues() });
     return subscribe({ formState: { values: true }, callback: storeInput });
-  }, [subscribe, updateMatch, match.id]);
+  }, [getValues, subscribe, updateMatch, match.id]);
 
   return form;
 }

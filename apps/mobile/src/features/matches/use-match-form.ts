@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import {
+  getDefaultVenueId,
   type HomeAway,
   type MatchFormInput,
   matchFormSchema,
@@ -22,7 +23,7 @@ export function useMatchForm(defaultValues: MatchFormInput): MatchFormController
 
   function getPrefilledVenueId(): string {
     const { teamId, homeAway } = form.getValues();
-    return homeAway === "home" ? (store.getState().teams[teamId]?.defaultVenueId ?? "") : "";
+    return getDefaultVenueId(store.getState().teams[teamId], homeAway) ?? "";
   }
 
   function changeWithVenue(applyChange: () => void): void {
