@@ -51,18 +51,15 @@ test("deletes a player who is in no roster snapshot", async () => {
     teams: [buildTeam({ players: buildPlayers(1) })],
   });
 
-  const outcome = actions.deletePlayer("team-1", "player-1");
+  actions.deletePlayer("team-1", "player-1");
 
-  expect([outcome, getState().teams["team-1"].players]).toEqual(["deleted", []]);
+  expect(getState().teams["team-1"].players).toEqual([]);
 });
 
 test("archives a player who is in a roster snapshot, although never selected", async () => {
   const { actions, getState } = await createStoreWith({ matches: [buildPublishedMatch()] });
 
-  const outcome = actions.deletePlayer("team-1", "player-2");
+  actions.deletePlayer("team-1", "player-2");
 
-  expect([outcome, getState().teams["team-1"].players[1]]).toMatchObject([
-    "archived",
-    { id: "player-2", archived: true },
-  ]);
+  expect(getState().teams["team-1"].players[1]).toMatchObject({ id: "player-2", archived: true });
 });

@@ -13,7 +13,7 @@ export interface TeamActions {
   /** Replaces the players with the same ids and appends the new ones. The others stay. */
   savePlayers: (teamId: string, players: readonly Player[]) => void;
   /** Archives a player who is in a roster snapshot, so that history stays intact. */
-  deletePlayer: (teamId: string, playerId: string) => "archived" | "deleted";
+  deletePlayer: (teamId: string, playerId: string) => void;
 }
 
 export function createTeamSlice({ getData, commit }: DataAccess): TeamActions {
@@ -57,7 +57,6 @@ export function createTeamSlice({ getData, commit }: DataAccess): TeamActions {
             )
           : players.filter((player) => player.id !== playerId),
       );
-      return isInHistory ? "archived" : "deleted";
     },
   };
 }

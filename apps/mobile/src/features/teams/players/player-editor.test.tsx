@@ -98,6 +98,16 @@ test("archives a player who is in history instead of deleting, and says so", asy
   expect((await readPlayers())[0]).toMatchObject({ id: "player-1", archived: true });
 });
 
+test("can undo the archiving that replaces a deletion", async () => {
+  const { readPlayers } = await openFirstPlayer({ matches: [PAST_MATCH] });
+  await pressButton("Delete player");
+  await pressButton("Archive player");
+
+  await pressButton("Undo");
+
+  expect((await readPlayers())[0]).toMatchObject({ id: "player-1", archived: false });
+});
+
 test("asks before discarding unsaved changes", async () => {
   await openFirstPlayer();
   await fillField("Position", "Forward");

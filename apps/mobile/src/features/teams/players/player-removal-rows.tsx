@@ -31,22 +31,20 @@ export function PlayerRemovalRows({
   const name = player.displayName;
 
   function archiveAndClose(): void {
+    setIsConfirming(false);
     archivePlayer();
     onArchived();
   }
 
   function confirmDeletion(): void {
     setIsConfirming(false);
-    const isArchived = deletePlayer(teamId, player.id) === "archived";
-    showToast({
-      message: t(isArchived ? "archivePlayer.archived" : "deletePlayer.deleted", { name }),
-    });
+    deletePlayer(teamId, player.id);
+    showToast({ message: t("deletePlayer.deleted", { name }) });
     onDeleted();
   }
 
   const sheetProps = {
     cancelLabel: t("common:actions.cancel"),
-    onConfirm: confirmDeletion,
     onClose: () => setIsConfirming(false),
   };
 
@@ -73,6 +71,7 @@ export function PlayerRemovalRows({
           title={t("deletePlayer.inHistoryTitle", { name })}
           message={t("deletePlayer.inHistoryMessage")}
           confirmLabel={t("archivePlayer.action")}
+          onConfirm={archiveAndClose}
         />
       )}
       {isConfirming && !isInHistory && (
@@ -83,6 +82,7 @@ export function PlayerRemovalRows({
           title={t("deletePlayer.title", { name })}
           message={t("deletePlayer.message")}
           confirmLabel={t("deletePlayer.action")}
+          onConfirm={confirmDeletion}
         />
       )}
     </>
