@@ -17,12 +17,6 @@ const HOST = "127.0.0.1";
 const HEALTH_CHECK_INTERVAL_MS = 100;
 const STARTUP_TIMEOUT_MS = 60_000;
 
-interface TestServerOptions {
-  corsOrigins?: string[];
-  isRateLimitEnabled?: boolean;
-  port?: number;
-}
-
 export interface TestServer {
   url: string;
   databaseUrl: string;
@@ -34,8 +28,8 @@ export interface TestServer {
 }
 
 /** Runs the real server on loopback, with a new database and by default no rate limits. */
-export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const port = options.port ?? (await findFreePort());
+export async function startTestServer({ isRateLimitEnabled = false } = {}): Promise<TestServer> {
+  const port = await findFreePort();
   const url = `http://${HOST}:${port}`;
   const databaseName = `squadsheet_test_${randomBytes(8).toString("hex")}`;
   const databaseUrl = replaceDatabaseName(getDatabaseUrl(), databaseName);
@@ -44,8 +38,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     port,
     databaseUrl,
     publicUrl: url,
-    corsOrigins: options.corsOrigins ?? [],
-    isRateLimitEnabled: options.isRateLimitEnabled ?? false,
+    corsOrigins: [],
+    isRateLimitEnabled,
     isReloadEnabled: false,
   });
   let serverProcess: ChildProcess | undefined;

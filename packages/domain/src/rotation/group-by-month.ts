@@ -1,3 +1,4 @@
+import { groupRecords } from "../group-records";
 import { sortByKickoff } from "../matches";
 import type { PublishedMatch } from "../schemas";
 import { getLocalDate } from "../time";
@@ -6,12 +7,9 @@ import { getLocalDate } from "../time";
 export function groupMatchesByMonth(
   matches: readonly PublishedMatch[],
 ): [monthStartDate: string, matches: PublishedMatch[]][] {
-  const matchesByMonth = new Map<string, PublishedMatch[]>();
-  for (const match of sortByKickoff(matches).reverse()) {
-    const monthStartDate = `${getLocalDate(match.startsAt).slice(0, 7)}-01`;
-    const monthMatches = matchesByMonth.get(monthStartDate) ?? [];
-    monthMatches.push(match);
-    matchesByMonth.set(monthStartDate, monthMatches);
-  }
+  const matchesByMonth = groupRecords(
+    sortByKickoff(matches).reverse(),
+    (match) => `${getLocalDate(match.startsAt).slice(0, 7)}-01`,
+  );
   return [...matchesByMonth];
 }

@@ -1,4 +1,5 @@
 import { isUpcoming, sortByKickoff } from "../matches/schedule";
+import { isInRoster } from "../rotation/player-outcomes";
 import type { Match } from "../schemas";
 
 /** Returns the earliest upcoming match that is not cancelled. */
@@ -15,5 +16,5 @@ export function countOpenPolls(teamMatches: readonly Match[]): number {
 
 /** Whether a call-up's roster snapshot has the player, selected or not. */
 export function isPlayerInHistory(teamMatches: readonly Match[], playerId: string): boolean {
-  return teamMatches.some((match) => match.callUp?.rosterSnapshot[playerId] !== undefined);
+  return teamMatches.some(({ callUp }) => callUp !== undefined && isInRoster(playerId, callUp));
 }

@@ -18,13 +18,16 @@ const MARKER_PATTERNS = [
 
 // The centre of a view identifies a pitch only at street zoom, and not for a route or a search.
 const VIEWPORT_PATTERNS = [
-  `/maps/(?:place/[^/]*/)?@${LAT},${LNG}(?:,${STREET_ZOOM}z|,\\d{1,3}m|$)`,
-  `^(?!.*/(?:directions|search)\\?).*#map=${STREET_ZOOM}/${LAT}/${LNG}`,
-  `[?&]cp=${LAT}~${LNG}&lvl=${STREET_ZOOM}`,
+  `/maps/(?:place/[^/]*/)?@${LAT},${LNG}(?:,${STREET_ZOOM}z|,\\d{1,3}m|$)`, // Google
+  `^(?!.*/(?:directions|search)\\?).*#map=${STREET_ZOOM}/${LAT}/${LNG}`, // OpenStreetMap
+  `[?&]cp=${LAT}~${LNG}&lvl=${STREET_ZOOM}`, // Bing
   `^geo:${LAT},${LNG}`,
 ].map((pattern) => new RegExp(pattern));
 
+/** The last stop of a Google route: `!1d-0.0218!2d51.5549` */
 const ROUTE_END_PATTERN = new RegExp(`!1d${LNG}!2d${LAT}(?!.*!1m\\d)`);
+/** The text around the pair in `loc:53.43,-2.96 (Pitch)` and `Pitch@53.43,-2.96` */
+const VALUE_LABEL_PATTERN = /^loc:|^.*@|(?!^)\(.*$/g;
 
 /** Decodes like `decodeURIComponent`, but reads `+` as a space and tolerates a malformed escape. */
 function decodeLinkPart(part: string): string {
@@ -37,8 +40,7 @@ function matchPatterns(link: string, patterns: RegExp[]): Coordinates | null {
 }
 
 function parseFirstValue(values: string[]): Coordinates | null {
-  // A value can carry a label: "loc:53.43,-2.96 (Pitch)" or "Pitch@53.43,-2.96".
-  const pairs = values.map((value) => value.replace(/^loc:|^.*@|(?!^)\(.*$/g, ""));
+  const pairs = values.map((value) => value.replace(VALUE_LABEL_PATTERN, ""));
   return pairs.map(parseCoordinateText).find(Boolean) ?? null;
 }
 

@@ -1,12 +1,17 @@
 import { type Coordinates, coordinatesSchema } from "../schemas";
 
 const NUMBER = String.raw`\d{1,3}(?:[.,]\d+)?`;
+/** `51.51`, `51° 30.600`, `51°30'36"` */
 const ANGLE = String.raw`${NUMBER}(?:(?: ?° ?| )${NUMBER}(?:(?: ?' ?| )${NUMBER})?)? ?[°'"]?`;
 const SEPARATOR = " ?[,;/ ] ?";
 
+/** `51.5549, -0.0218` */
 const SIGNED_PAIR = new RegExp(`^([+-]?${NUMBER})°?${SEPARATOR}([+-]?${NUMBER})°?$`);
+/** `51°30'N 0°15'W` */
 const SUFFIXED_PAIR = new RegExp(`^(${ANGLE} ?[NSEW])(?:${SEPARATOR})?(${ANGLE} ?[NSEW])$`);
+/** `N 51° 30.600 W 0° 15.000` */
 const PREFIXED_PAIR = new RegExp(`^([NSEW] ?${ANGLE})(?:${SEPARATOR})?([NSEW] ?${ANGLE})$`);
+/** `LAT: 45.478, LON: 9.124` */
 const LABELLED_PAIR = /^LAT[A-Z]*[ .:=]*(.+?)[ ,;]*(?:LON[A-Z]*|LNG)[ .:=]*(.+)$/;
 
 // A caption such as "GPS:", then quotation marks and emoji. "Lon, lat:" changes the order, so it stays.

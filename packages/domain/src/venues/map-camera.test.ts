@@ -2,9 +2,10 @@ import { listVisibleTiles, panCamera, projectToViewport, zoomCamera } from "./ma
 
 const LONDON = { lat: 51.5074, lng: -0.1278 };
 const CAMERA = { center: LONDON, zoom: 6 };
+const NORTH_WEST_CAMERA = { center: { lat: 90, lng: -180 }, zoom: 6 };
 const VIEWPORT = { width: 360, height: 200 };
 
-function matchPoint(x, y) {
+function createPointMatcher(x, y) {
   return { x: expect.closeTo(x, 1), y: expect.closeTo(y, 1) };
 }
 
@@ -35,12 +36,16 @@ describe("listVisibleTiles", () => {
     });
   });
 
-  test("wraps at the antimeridian and stops at the pole", () => {
-    const tiles = listVisibleTiles({ center: { lat: 90, lng: -180 }, zoom: 6 }, VIEWPORT);
+  test("wraps at the antimeridian", () => {
+    const tiles = listVisibleTiles(NORTH_WEST_CAMERA, VIEWPORT);
 
-    expect(tiles.map(({ tile }) => tile)).toEqual([
-      { z: 6, x: 63, y: 0 },
-      { z: 6, x: 0, y: 0 },
+    expect(tiles.map(({ tile }) => tile.x)).toEqual([63, 0]);
+  });
+
+  test("stops at the pole", () => {
+    expect(listVisibleTiles(NORTH_WEST_CAMERA, VIEWPORT)).toMatchObject([
+      { tile: { z: 6, y: 0 } },
+      { tile: { z: 6, y: 0 } },
     ]);
   });
 });
@@ -50,7 +55,7 @@ describe("projectToViewport", () => {
     const camera = { center: { lat: 0, lng: 179 }, zoom: 6 };
 
     expect(projectToViewport({ lat: 0, lng: -179 }, camera, VIEWPORT)).toEqual(
-      matchPoint(271.02, 100),
+      createPointMatcher(271.02, 100),
     );
   });
 });
@@ -59,13 +64,15 @@ describe("panCamera", () => {
   test("moves the content by the translation", () => {
     const camera = panCamera(CAMERA, { x: 40, y: -30 }, VIEWPORT);
 
-    expect(projectToViewport(LONDON, camera, VIEWPORT)).toEqual(matchPoint(220, 70));
+    expect(projectToViewport(LONDON, camera, VIEWPORT)).toEqual(createPointMatcher(220, 70));
   });
 
   test("stops at the top of the world", () => {
     const camera = panCamera(CAMERA, { x: 0, y: 99_999 }, VIEWPORT);
 
-    expect(projectToViewport({ ...LONDON, lat: 90 }, camera, VIEWPORT)).toEqual(matchPoint(180, 0));
+    expect(projectToViewport({ ...LONDON, lat: 90 }, camera, VIEWPORT)).toEqual(
+      createPointMatcher(180, 0),
+    );
   });
 });
 
@@ -73,7 +80,7 @@ describe("zoomCamera", () => {
   test("keeps the focal point fixed", () => {
     const camera = zoomCamera(CAMERA, 0.5, { x: 80, y: 0 }, VIEWPORT);
 
-    expect(projectToViewport(LONDON, camera, VIEWPORT)).toEqual(matchPoint(130, 50));
+    expect(projectToViewport(LONDON, camera, VIEWPORT)).toEqual(createPointMatcher(130, 50));
   });
 
   test.each([

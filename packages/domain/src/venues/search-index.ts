@@ -48,8 +48,8 @@ function scoreRows(index: VenueIndex, query: SearchQuery): Uint16Array | null {
 
 /** Inserts `row` by ascending cost, and returns the cost below which a further row qualifies. */
 function insertRankedRow(rankedRows: RankedRow[], row: RankedRow, limit: number): number {
-  const position = rankedRows.findIndex(({ cost }) => cost > row.cost);
-  rankedRows.splice(position === -1 ? rankedRows.length : position, 0, row);
+  const insertionIndex = rankedRows.findIndex(({ cost }) => cost > row.cost);
+  rankedRows.splice(insertionIndex === -1 ? rankedRows.length : insertionIndex, 0, row);
   if (rankedRows.length > limit) rankedRows.pop();
   return rankedRows[limit - 1]?.cost ?? Infinity;
 }

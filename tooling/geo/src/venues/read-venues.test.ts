@@ -14,7 +14,7 @@ describe("the venue list", () => {
     ["santiago bernabeu", "Estadio Santiago Bernabéu"],
     ["wembley stadium", "Wembley Stadium"],
     ["meazza san siro", "Stadio Giuseppe Meazza (San Siro)"],
-  ])('ranks the famous ground first for "%s"', (query, expectedName) => {
+  ])('ranks the named venue first for "%s"', (query, expectedName) => {
     expect(searchVenues(query, { savedVenues: [], index }).listed[0].name).toBe(expectedName);
   });
 });

@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 
-import { groupRecords } from "../group-records";
+import { groupRecords } from "../../group-records";
 import { assertRowCount, ImportError, MAX_IMPORT_ROW_COUNT } from "../import-error";
 import { type RowSource, type SkippedRow, skipRow } from "../skipped-row";
 import { hasContent, normalizeCell } from "./input-text";

@@ -1,9 +1,12 @@
+import { groupRecords } from "../../group-records";
 import type { Player } from "../../schemas";
-import { groupRecords } from "../group-records";
 import { splitWords } from "../input/keywords";
 import { pairRecords } from "../pair-records";
 import type { RosterEntry } from "./roster-entry";
 import { splitName } from "./short-names";
+
+/** `V`, `Vi.` or no last name */
+const ABBREVIATED_LAST_NAME = /^\p{L}?$|\.$/u;
 
 interface Identity<T = unknown> {
   record: T;
@@ -22,7 +25,7 @@ function toIdentity<T extends RosterEntry>(record: T): Identity<T> {
     shirtNumber: record.shirtNumber,
     firstWord: splitWords(record.displayName)[0] ?? "",
     key: firstNameKey + lastNameKey,
-    isAbbreviated: /^\p{L}?$|\.$/u.test(lastName),
+    isAbbreviated: ABBREVIATED_LAST_NAME.test(lastName),
   };
 }
 

@@ -4,7 +4,9 @@ import { isPlayerLabel, type ListItem, parseListItem } from "./list-item";
 import { hasStaffTitle } from "./roster-entry";
 import { HEADING_KEYWORDS, STANDALONE_HEADING_KEYWORDS } from "./roster-keywords";
 
+/** Splits `Noah, Mateo and Kai` and `Noah / Kai`. */
 const NAME_SEPARATOR = /[,;] ?| \/ | (?:and|y|e|et|und|&) (?=[^,;]*$)/;
+/** `- Mia & Mila Vidal` */
 const SIBLINGS = /^([-•*] |)(\p{Lu}\S*) (?:and|y|e|et|und|[&+]) (\p{Lu}\S*)(.*)/u;
 
 export interface ListLine {

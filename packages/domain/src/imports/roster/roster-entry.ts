@@ -22,7 +22,9 @@ export interface PlayerHints {
 
 export type RosterEntry = ImportedPlayer & PlayerHints;
 
+/** `7`, `#07`, `nr. 7`, or a spreadsheet's `'07` and `7.0` */
 const SHIRT_NUMBER = /^'?(?:#|n[or°]?\.?)? ?0?(\d{1,2})(?:[.,]0*)?$/;
+/** An empty cell, `-`, `n/a`, `tbc` */
 const MISSING_VALUE = /^(?:[-–—?./]*|n\/?a|tb[acd]|none)$/;
 /** Not a keyword, because only its full stop distinguishes it from the English "all". */
 const ITALIAN_COACH_TITLE = /^all\./i;

@@ -80,7 +80,7 @@ test("adds the twin of a stored player", () => {
   ]);
 });
 
-test("holds back the second of two identical labels", () => {
+test("marks the second of two identical labels as a duplicate", () => {
   expect(describePlan("Sam Lee\nSam Lee")).toEqual(["Sam L.: new", "Sam L.: duplicateLabel"]);
 });
 

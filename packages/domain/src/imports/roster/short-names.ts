@@ -3,6 +3,8 @@ import type { PlayerName } from "./player-name";
 
 /** Lower-case particles give no initial: "Jan van der Berg" is "Jan B.". */
 const LEADING_PARTICLES = /^(?:(?:d[aeiou]s?|de[lnr]|della|l[ae]s?|los|v[ao]n|te[nr]?|zu) )+/;
+/** Splits `O'Neill` into `O`, `'N`, `e` and so on. */
+const LETTER_WITH_PUNCTUATION = /[^\p{L}\p{N}]*[\p{L}\p{N}]\p{M}*/gu;
 
 export interface NameParts {
   firstName: string;
@@ -50,7 +52,7 @@ function measureSharedPrefixes(keys: string[]): Map<string, number> {
 }
 
 function abbreviateLastName(lastName: string, letterCount: number): string {
-  const letters = lastName.match(/[^\p{L}\p{N}]*[\p{L}\p{N}]\p{M}*/gu) ?? [];
+  const letters = lastName.match(LETTER_WITH_PUNCTUATION) ?? [];
   return letters.length <= letterCount ? lastName : `${letters.slice(0, letterCount).join("")}.`;
 }
 
