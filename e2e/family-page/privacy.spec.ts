@@ -21,20 +21,21 @@ for (const name of NAMES_WITH_SYNTAX) {
   });
 }
 
-test("sets no cookie and requests no other origin", async ({
-  openPoll,
-  family,
-  page,
-  context,
-  server,
-}) => {
+test("sets no cookie", async ({ openPoll, family, context }) => {
+  await openPoll();
+
+  await family.saveAnswer("Mateo R.", "available");
+
+  expect(await context.cookies()).toEqual([]);
+});
+
+test("requests no other origin", async ({ openPoll, family, page, server }) => {
   await openPoll();
 
   await family.saveAnswer("Mateo R.", "available");
 
   const origins = (await page.requests()).map((request) => new URL(request.url()).origin);
   expect(new Set(origins)).toEqual(new Set([server.url]));
-  expect(await context.cookies()).toEqual([]);
 });
 
 test("logs no Content-Security-Policy violation or other error", async ({

@@ -41,7 +41,11 @@ test("gives each sibling an unanswered card in the next poll", async ({
   await expect(page.getByRole("button", { pressed: true })).toHaveCount(0);
 });
 
-test("tells players of the same name apart by shirt number", async ({ openPoll, family, page }) => {
+test("distinguishes players of the same name by shirt number", async ({
+  openPoll,
+  family,
+  page,
+}) => {
   const labels = ["#0 Sam H.", "#9 Sam H."];
   await openPoll({ labels });
   await family.tapAnswer("9 Sam H.", "available");

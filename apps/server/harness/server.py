@@ -15,8 +15,13 @@ from squadsheet.settings import Settings
 
 HOST = "127.0.0.1"
 SERVER_COMMAND = (
-    *(sys.executable, "-m", "uvicorn", "squadsheet.main:create_app", "--factory"),
-    *("--ws-max-size=4096", "--ws-per-message-deflate=false"),
+    sys.executable,
+    "-m",
+    "uvicorn",
+    "squadsheet.main:create_app",
+    "--factory",
+    "--ws-max-size=4096",
+    "--ws-per-message-deflate=false",
 )
 POLLING_INTERVAL_SECONDS = 0.02
 

@@ -10,6 +10,13 @@ test("match list", async ({ app, t }) => {
   await app.captureScreen("matches-list-past");
 });
 
+test("match list offline", async ({ app, context }) => {
+  await app.openRoute("/");
+  await context.setOffline(true);
+  await app.scrollBy(120);
+  await app.captureScreen("matches-list-offline");
+});
+
 test("match list without a team", async ({ app, t }) => {
   await app.openRoute("/", { data: "empty" });
   await app.captureScreen("matches-welcome");

@@ -6,9 +6,9 @@ import type { AppPreview } from "./app-preview";
 import { test } from "./test";
 
 async function downloadBackup(app: AppPreview, t: TFunction) {
-  const downloading = app.page.waitForEvent("download");
+  const downloadPromise = app.page.waitForEvent("download");
   await app.pressButton(t("settings:export.confirm"));
-  const download = await downloading;
+  const download = await downloadPromise;
   return {
     name: download.suggestedFilename(),
     text: await readFile(await download.path(), "utf8"),

@@ -37,9 +37,14 @@ def test_keeps_its_uid_when_the_match_moves(client, poll_id, get_event):
     assert get_event(poll_id)["uid"] == original_uid
 
 
-def test_contains_no_player_and_no_poll_id(client, poll_id):
+def test_has_the_calendar_content_type(client, poll_id):
     response = client.get(f"/p/{poll_id}/calendar.ics")
 
     assert response.headers["Content-Type"] == "text/calendar; charset=utf-8"
+
+
+def test_contains_no_player_and_no_poll_id(client, poll_id):
+    response = client.get(f"/p/{poll_id}/calendar.ics").raise_for_status()
+
     assert "Mateo" not in response.text
     assert poll_id not in response.text

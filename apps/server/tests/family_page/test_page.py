@@ -95,10 +95,10 @@ def test_explains_an_expired_link(client, poll_id, expire_poll):
 
 
 def test_offers_a_retry_when_the_database_is_unavailable(client, poll_id, monkeypatch):
-    async def raise_unavailable(_poll_id):
+    async def raise_unavailable_error(_poll_id):
         raise DatabaseUnavailableError
 
-    monkeypatch.setattr(client.app.state.poll_service, "get_poll", raise_unavailable)
+    monkeypatch.setattr(client.app.state.poll_service, "get_poll", raise_unavailable_error)
 
     response = client.get(f"/p/{poll_id}")
 

@@ -77,12 +77,12 @@ def test_purges_a_backlog_of_several_batches(create_client, query_database):
 
 @pytest.mark.anyio
 async def test_purges_again_after_each_interval(repository, poll_id, expire_poll, count_rows):
-    def expire_and_wait():
+    def expire_poll_and_wait_for_purge():
         expire_poll(poll_id)
         wait_until(lambda: count_rows(poll_id)["polls"] == 0)
         return count_rows(poll_id)
 
     async with schedule_purge(repository, interval_seconds=0.5):
-        row_counts = await asyncio.to_thread(expire_and_wait)
+        row_counts = await asyncio.to_thread(expire_poll_and_wait_for_purge)
 
     assert row_counts == {"polls": 0, "poll_players": 0, "poll_votes": 0}

@@ -35,6 +35,13 @@ def test_limits_a_socket_to_100_distinct_rooms(socket, create_poll):
     results = [socket.join_room(build_join_request(poll_id))["ok"] for poll_id in poll_ids]
 
     assert results == [True] * 100 + [False]
+
+
+def test_admits_a_repeated_join_at_the_room_limit(socket, create_poll):
+    poll_ids = [create_poll() for _ in range(101)]
+    for poll_id in poll_ids:
+        socket.join_room(build_join_request(poll_id))
+
     assert socket.join_room(build_join_request(poll_ids[0])) == {"ok": True}
 
 

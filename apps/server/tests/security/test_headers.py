@@ -12,10 +12,13 @@ def test_forbids_caching_indexing_and_referrers(client, poll_id, path):
     assert headers["Referrer-Policy"] == "no-referrer"
 
 
-def test_allows_only_same_origin_external_resources(client, poll_id):
+def test_forbids_content_type_sniffing(client, poll_id):
+    assert client.get(f"/p/{poll_id}").headers["X-Content-Type-Options"] == "nosniff"
+
+
+def test_allows_only_same_origin_resources(client, poll_id):
     headers = client.get(f"/p/{poll_id}").headers
 
-    assert headers["X-Content-Type-Options"] == "nosniff"
     assert headers["Content-Security-Policy"].split("; ") == [
         "default-src 'none'",
         "script-src 'self'",

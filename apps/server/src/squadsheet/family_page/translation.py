@@ -13,6 +13,7 @@ TEXTS_BY_LANGUAGE: dict[str, dict[str, str]] = {
     for path in sorted((Path(__file__).parent / "translations").glob("*.json"))
 }
 
+# `es` or `es-419;q=0.9`
 _LANGUAGE_RANGE = re.compile(
     r"(?P<language>[a-z]+)(?:-[a-z0-9-]+)?(?:\s*;\s*q=(?P<quality>[01](?:\.[0-9]{0,3})?))?"
 )

@@ -20,6 +20,7 @@ RETENTION_PERIOD = timedelta(days=7)
 # Two years, one of which may be a leap year.
 MAX_LEAD_TIME = timedelta(days=731)
 MAX_PLAYER_COUNT = 100
+# `2027-01-16T10:30:00+01:00`
 RFC_3339_PATTERN = re.compile(
     r"\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)", re.ASCII | re.IGNORECASE
 )

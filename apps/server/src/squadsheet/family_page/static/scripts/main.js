@@ -27,19 +27,33 @@ let poll = readPoll();
 /** @type {(focusSelector?: string) => void} */
 function updatePage(focusSelector) {
   if (!hasPoll()) return;
-  renderPage(poll.players.flatMap(getCard), poll.closed, expandedKey);
+  renderPage(listCards(), poll.closed, expandedKey);
   if (focusSelector) getElement(focusSelector).focus();
 }
 
-/** @type {(player: Player) => Card | []} */
-function getCard(player) {
+/** @type {() => Card[]} */
+function listCards() {
+  return poll.players.filter(hasCard).map((player) => ({
+    player,
+    answer: loadVote(poll, player)?.answer,
+    status: getCardStatus(player),
+  }));
+}
+
+/** @type {(player: Player) => boolean} */
+function hasCard(player) {
+  return (
+    requests.has(player.key) || loadVote(poll, player) !== null || isChildRemembered(poll, player)
+  );
+}
+
+/** @type {(player: Player) => string | undefined} */
+function getCardStatus(player) {
+  const request = requests.get(player.key);
+  if (request) return poll.closed && request.status !== "saving" ? "rejected" : request.status;
   const vote = loadVote(poll, player);
-  let status = requests.get(player.key)?.status;
-  if (!vote && !status && !isChildRemembered(poll, player)) return [];
-  if (status && status !== "saving" && poll.closed) status = "rejected";
-  if (vote && !poll.closed)
-    status ??= vote.startsAt === poll.startsAt ? vote.answer : "rescheduled";
-  return { player, answer: vote?.answer, status };
+  if (!vote || poll.closed) return undefined;
+  return vote.startsAt === poll.startsAt ? vote.answer : "rescheduled";
 }
 
 /** @type {(status: string, name: string) => void} */
@@ -106,10 +120,10 @@ async function refreshPoll() {
   if (isRefreshing || document.hidden) return;
   isRefreshing = true;
   try {
-    const latest = await fetchPoll(poll.id);
-    if (!latest || serializeDetails(latest) !== serializeDetails(poll))
+    const latestPoll = await fetchPoll(poll.id);
+    if (!latestPoll || serializeDetails(latestPoll) !== serializeDetails(poll))
       replacePage(await fetchPage());
-    if (latest?.closed) poll.closed = true;
+    if (latestPoll?.closed) poll.closed = true;
   } catch {
     // The page stays usable: the server validates the next vote.
   }
@@ -122,7 +136,7 @@ async function refreshPoll() {
  * @type {(page: Document) => void}
  */
 function replacePage(page) {
-  const cards = hasPoll() ? poll.players.flatMap(getCard) : [];
+  const cards = hasPoll() ? listCards() : [];
   const names = new Map(cards.map(({ player }) => [player.key, getPlayerName(player.key)]));
   document.title = page.title;
   document.body = page.body;
