@@ -118,6 +118,12 @@ describe("expo prebuild", () => {
     ]);
   });
 
+  test("lets Android recreate the activity when the device's language changes", () => {
+    const manifest = readProjectFile("android/app/src/main/AndroidManifest.xml");
+
+    expect(/android:configChanges="(.*?)"/.exec(manifest)[1]).not.toContain("locale");
+  });
+
   test("disables Android's automatic backup", async () => {
     const { application } = await readAndroidManifest();
 

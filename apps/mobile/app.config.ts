@@ -45,7 +45,14 @@ function buildLocales(): ExpoConfig["locales"] {
 function listPlugins(): ExpoConfig["plugins"] {
   return [
     ["expo-router", { sitemap: false }],
-    ["expo-localization", { supportedLocales: Object.keys(resources) }],
+    [
+      "expo-localization",
+      {
+        supportedLocales: Object.keys(resources),
+        // The app reads the device's language as it mounts, so a change must recreate the activity.
+        allowDynamicLocaleChangesAndroid: false,
+      },
+    ],
     [
       "expo-location",
       {
