@@ -148,11 +148,11 @@ describe("asking again", () => {
 
   test("changes nothing when the upload fails", async () => {
     const { engine, server, getMatch } = await startWithFakeServer({ matches: [answeredMatch] });
-    const matchBefore = getMatch();
+    const initialMatch = getMatch();
     server.setOffline(true);
 
     await engine.startPoll("match-1", { edit });
 
-    expect(getMatch()).toBe(matchBefore);
+    expect(getMatch()).toBe(initialMatch);
   });
 });

@@ -8,8 +8,8 @@ import { act, fillField, pressButton, pressControl, renderApp, screen, waitFor }
 
 // The app's part of acceptance checks 3 to 6, against the real server, PostgreSQL and socket.
 
-const LIVE_UPDATE_LIMIT = { timeout: 5000 };
-const SETUP_LIMIT = { timeout: 30_000 };
+const LIVE_UPDATE_TIMEOUT = { timeout: 5000 };
+const SETUP_TIMEOUT = { timeout: 30_000 };
 
 let server;
 
@@ -32,7 +32,7 @@ async function startLivePoll() {
     matches: [buildMatch({ startsAt, venueId: "venue-1" })],
   });
   await pressButton("Start availability poll");
-  await screen.findByText("Live", {}, SETUP_LIMIT);
+  await screen.findByText("Live", {}, SETUP_TIMEOUT);
 
   const familyClient = createPollClient(server.url);
   const pollId = share.sharedTexts[0].match(/\/p\/(\w{22})$/m)[1];
@@ -51,7 +51,7 @@ async function publishTenPlayers(share) {
   await fillField("Kit", "Red home");
   await pressButton("Preview");
   await pressButton("Publish and share");
-  await waitFor(() => expect(share.sharedTexts).toHaveLength(2), SETUP_LIMIT);
+  await waitFor(() => expect(share.sharedTexts).toHaveLength(2), SETUP_TIMEOUT);
 }
 
 test("acceptance check 3: a family's answer reaches the counters", async () => {
@@ -59,7 +59,7 @@ test("acceptance check 3: a family's answer reaches the counters", async () => {
 
   await act(() => voteForPlayer7("available"));
 
-  expect(await screen.findByLabelText("Available 1", {}, LIVE_UPDATE_LIMIT)).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Available 1", {}, LIVE_UPDATE_TIMEOUT)).toBeOnTheScreen();
   expect(screen.getByLabelText("No reply 11")).toBeOnTheScreen();
 });
 
@@ -69,7 +69,7 @@ test("acceptance check 4: a changed answer moves between the counters", async ()
 
   await act(() => voteForPlayer7("unavailable"));
 
-  expect(await screen.findByLabelText("Unavailable 1", {}, LIVE_UPDATE_LIMIT)).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Unavailable 1", {}, LIVE_UPDATE_TIMEOUT)).toBeOnTheScreen();
   expect(screen.getByLabelText("Available 0")).toBeOnTheScreen();
 });
 

@@ -62,23 +62,23 @@ test("a fresh install has 14 players and a season of fixtures within 15 taps", a
   const { files, storage } = await renderApp();
   jest.mocked(getStringAsync).mockResolvedValue(CHAT_MESSAGE);
   files.setPickedFile("league.csv", LEAGUE_FILE);
-  const coach = new TapCounter();
+  const tapCounter = new TapCounter();
 
-  await coach.pressButton("New team");
-  await coach.fillField("Name", "U12 A");
-  await coach.pressButton("Create team");
-  await coach.pressButton("Import list");
-  await coach.pressButton("Paste");
-  await coach.pressButton("Add 14 players");
-  await coach.pressButton(/Import fixtures/);
-  await coach.chooseFile();
-  await coach.pressButton("Millbrook");
-  await coach.pressButton("Add 22 matches");
+  await tapCounter.pressButton("New team");
+  await tapCounter.fillField("Name", "U12 A");
+  await tapCounter.pressButton("Create team");
+  await tapCounter.pressButton("Import list");
+  await tapCounter.pressButton("Paste");
+  await tapCounter.pressButton("Add 14 players");
+  await tapCounter.pressButton(/Import fixtures/);
+  await tapCounter.chooseFile();
+  await tapCounter.pressButton("Millbrook");
+  await tapCounter.pressButton("Add 22 matches");
 
   const { teams, matches } = await storage.readData();
   expect(Object.values(teams)[0].players).toHaveLength(14);
   expect(Object.values(matches)).toHaveLength(22);
-  expect(coach.tapCount).toBe(11);
+  expect(tapCounter.tapCount).toBe(11);
 });
 
 test("an imported home match becomes a published notice within 8 taps", async () => {
@@ -92,22 +92,22 @@ test("an imported home match becomes a published notice within 8 taps", async ()
   await pressButton("Add 1 match");
   await restart("/teams");
   const readMatch = async () => Object.values((await storage.readData()).matches)[0];
-  const coach = new TapCounter();
+  const tapCounter = new TapCounter();
 
-  await coach.pressTab("Matches");
-  await coach.pressButton(/Rivals FC/);
-  await coach.pressButton("Start availability poll");
+  await tapCounter.pressTab("Matches");
+  await tapCounter.pressButton(/Rivals FC/);
+  await tapCounter.pressButton("Start availability poll");
   const { poll } = await readMatch();
   for (const playerKey of Object.values(poll.playerKeys)) {
     await act(() => server.client.submitVote(poll.id, { playerKey, answer: "available" }));
   }
-  await coach.pressButton("Build call-up");
-  await coach.pressButton("Suggest");
-  await coach.pressButton("Preview");
-  await coach.pressButton("Publish and share");
+  await tapCounter.pressButton("Build call-up");
+  await tapCounter.pressButton("Suggest");
+  await tapCounter.pressButton("Preview");
+  await tapCounter.pressButton("Publish and share");
 
   expect((await readMatch()).status).toBe("published");
   expect(share.sharedTexts[1]).toContain("Red home");
   expect(share.sharedTexts[1]).toContain("Riverside Park");
-  expect(coach.tapCount).toBe(7);
+  expect(tapCounter.tapCount).toBe(7);
 });

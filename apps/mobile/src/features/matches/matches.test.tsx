@@ -7,7 +7,7 @@ import {
   buildVenue,
 } from "@squadsheet/domain/factories";
 
-import { act, pressButton, renderApp, screen } from "../../../test/harness";
+import { act, advanceTime, pressButton, renderApp, screen } from "../../../test/harness";
 
 const teams = [buildTeam()];
 
@@ -40,6 +40,14 @@ describe("match list", () => {
       "Published",
       "Past",
     ]);
+  });
+
+  test("moves a match to the past ones at its local midnight", async () => {
+    await renderApp({ teams, matches: [buildMatch()], now: new Date("2027-01-16T22:59:30Z") });
+
+    await advanceTime(60_000);
+
+    expect(screen.getByRole("heading", { name: "Past" })).toBeOnTheScreen();
   });
 
   test("filters by team", async () => {

@@ -59,11 +59,11 @@ describe("storage that answers after 500 ms", () => {
 
   test("is loading until every record has arrived", async () => {
     const getState = await startSlowHydration();
-    const earlyStatus = getState().hydration;
+    const initialStatus = getState().hydration;
 
     await jest.runAllTimersAsync();
 
-    expect([earlyStatus, getState().hydration, pickAppData(getState())]).toEqual([
+    expect([initialStatus, getState().hydration, pickAppData(getState())]).toEqual([
       "loading",
       "ready",
       DATA,

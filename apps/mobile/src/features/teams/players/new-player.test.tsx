@@ -54,11 +54,18 @@ test("refuses shirt number 100", async () => {
   expect(await readPlayers()).toEqual([]);
 });
 
-test("warns about a duplicate shirt number but stores it", async () => {
+test("warns about a duplicate shirt number", async () => {
+  await openNewPlayer([buildPlayer()]);
+
+  await fillPlayer("Mateo R.", "1");
+
+  expect(screen.getByText("Noah B. also has this number")).toBeOnTheScreen();
+});
+
+test("stores a duplicate shirt number", async () => {
   const { readPlayers } = await openNewPlayer([buildPlayer()]);
 
   await fillPlayer("Mateo R.", "1");
-  expect(screen.getByText("Noah B. also has this number")).toBeOnTheScreen();
   await pressButton("Save");
 
   expect(await readPlayers()).toHaveLength(2);
