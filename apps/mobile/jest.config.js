@@ -49,4 +49,6 @@ const nodeProject = {
 module.exports = {
   projects: [nodeProject, createPlatformProject("ios"), createPlatformProject("android")],
   testTimeout: 120_000,
+  // Each test file loads the whole app, and its worker does not free all of it.
+  workerIdleMemoryLimit: "1500MB",
 };
