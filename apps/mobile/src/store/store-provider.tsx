@@ -42,7 +42,7 @@ export function useAppStore<Selection>(selector: (state: AppState) => Selection)
   return useStore(useAppStoreApi(), selector);
 }
 
-/** Returns the state at mount, for a view that must not follow its own change while it closes. */
+/** Returns the state at mount, without subscribing to later changes. */
 export function useStoreSnapshot(): AppState {
   const [snapshot] = useState(useAppStoreApi().getState);
   return snapshot;

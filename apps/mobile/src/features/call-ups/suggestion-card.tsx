@@ -4,10 +4,10 @@ import { selectionAsync } from "expo-haptics";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import Scale from "lucide-react-native/icons/scale";
-import type { ReactElement } from "react";
+import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAppActions, useAppStore } from "../../store";
+import { useAppActions, useStoreSnapshot } from "../../store";
 import type { MatchProps } from "../matches/use-match";
 import type { DraftEditor } from "./use-call-up-draft";
 
@@ -25,7 +25,8 @@ export function SuggestionCard({
   const { t } = useTranslation("callUps");
   const { saveTeam } = useAppActions();
   const showToast = useShowToast();
-  const squadSize = useAppStore((state) => getSquadSize(team, Object.values(state.matches)));
+  const { matches } = useStoreSnapshot();
+  const squadSize = useMemo(() => getSquadSize(team, Object.values(matches)), [team, matches]);
 
   function applySuggestion(): void {
     const { selectedPlayerIds } = draft;
