@@ -43,6 +43,10 @@ export const venueFormSchema = z
 
 export type VenueFormValues = z.input<typeof venueFormSchema>;
 
+export function createVenue(id: string, location: VenueLocation): Venue {
+  return { id, ...location, isLinkConfirmed: false, archived: false };
+}
+
 /** Formats a pair that `parseCoordinates` reads back, which requires a decimal point. */
 export function formatCoordinates({ lat, lng }: Coordinates): string {
   return [lat, lng]

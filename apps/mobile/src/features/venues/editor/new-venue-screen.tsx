@@ -1,3 +1,4 @@
+import { createVenue } from "@squadsheet/domain";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
@@ -23,11 +24,5 @@ export function NewVenueScreen({ fieldId, name = "" }: NewVenueParams): ReactEle
     router.dismiss(DISMISSED_SCREEN_COUNT);
   }
 
-  return (
-    <VenueEditor
-      isNew
-      venue={{ id, name, address: "", isLinkConfirmed: false, archived: false }}
-      onDone={pickVenue}
-    />
-  );
+  return <VenueEditor isNew venue={createVenue(id, { name, address: "" })} onDone={pickVenue} />;
 }

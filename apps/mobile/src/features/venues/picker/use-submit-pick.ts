@@ -1,4 +1,4 @@
-import type { ListedVenue } from "@squadsheet/domain";
+import { createVenue, type ListedVenue } from "@squadsheet/domain";
 import { useNavigation } from "expo-router";
 
 import { useAdapters } from "../../../adapters/context";
@@ -14,7 +14,7 @@ export function useSubmitPick(fieldId: string | undefined): (option: VenueOption
 
   function saveListedVenue({ name, address, coordinates }: ListedVenue): string {
     const id = crypto.createUuid();
-    saveVenue({ id, name, address, coordinates, isLinkConfirmed: false, archived: false });
+    saveVenue(createVenue(id, { name, address, coordinates }));
     return id;
   }
 
